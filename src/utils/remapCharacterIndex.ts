@@ -1,0 +1,164 @@
+import { alignToken } from './alignToken';
+
+interface TokenizedText {
+  /** Trimmed, so that a change of spacing or line endings changes no token. */
+  tokens: string[];
+  /** The start index of each token, followed by the text length. */
+  boundaries: number[];
+}
+
+// Each pattern partitions a text. The diff needs boundaries that are cheap and the same
+// in both versions, not linguistically exact, so "Dr." may end a sentence here.
+const SENTENCE_PATTERN =
+  /(?=[^])[^.!?…。！？؟۔।\n\v\f\r\u0085\u2028\u2029]*[.!?…。！？؟۔।\u0085]*["'”’»」)]*\s*/g;
+/** A word, one punctuation mark, or one Han or kana character. */
+const WORD_PATTERN = /(?:[^\s.,!?\u3000-\u9FFF]+|[^])\s*/g;
+
+const EXCERPT_LENGTH = 48;
+
+/** Fraction of its characters that an edited sentence keeps to count as the same one. */
+const MIN_RETAINED_FRACTION = 0.5;
+
+function tokenizeText(text: string, pattern: RegExp): TokenizedText {
+  const boundaries = [0];
+  const tokens = (text.match(pattern) ?? []).map((match, index) => {
+    boundaries.push(boundaries[index] + match.length);
+    return match.trim();
+  });
+  return { tokens, boundaries };
+}
+
+function locateToken(
+  { boundaries }: TokenizedText,
+  characterIndex: number,
+): { tokenIndex: number; offset: number } {
+  const tokenIndex =
+    boundaries.findIndex(boundary => boundary > characterIndex) - 1;
+  return { tokenIndex, offset: characterIndex - boundaries[tokenIndex] };
+}
+
+function getCharacterIndex(
+  { boundaries }: TokenizedText,
+  tokenIndex: number,
+  offset: number,
+): number {
+  return Math.min(boundaries[tokenIndex] + offset, boundaries[tokenIndex + 1]);
+}
+
+/** Returns -1 unless `excerpt` occurs exactly once. */
+function findOnlyOccurrence(text: string, excerpt: string): number {
+  const index = text.indexOf(excerpt);
+  return index === -1 || text.includes(excerpt, index + 1) ? -1 : index;
+}
+
+function splitWords(sentence: string): string[] {
+  return tokenizeText(sentence.toLowerCase(), WORD_PATTERN).tokens;
+}
+
+/** Returns the index of the candidate that is an edited form of `sentence`, or -1. */
+function findEditedSentence(sentence: string, candidates: string[]): number {
+  const words = new Set(splitWords(sentence));
+  const minSharedLength = [...words].join('').length * MIN_RETAINED_FRACTION;
+  let bestIndex = -1;
+  let bestSimilarity = 0;
+  candidates.forEach((candidate, index) => {
+    const sharedWords = splitWords(candidate).filter(word => words.has(word));
+    const sharedLength = [...new Set(sharedWords)].join('').length;
+    const similarity = sharedLength / (sentence.length + candidate.length);
+    if (sharedLength >= minSharedLength && similarity > bestSimilarity) {
+      bestIndex = index;
+      bestSimilarity = similarity;
+    }
+  });
+  return bestIndex;
+}
+
+function remapByWord(
+  previousSentence: string,
+  nextSentence: string,
+  characterIndex: number,
+): number {
+  if (characterIndex === 0) {
+    return 0;
+  }
+  if (characterIndex >= previousSentence.length) {
+    return nextSentence.length;
+  }
+  const previous = tokenizeText(previousSentence, WORD_PATTERN);
+  const next = tokenizeText(nextSentence, WORD_PATTERN);
+  const { tokenIndex, offset } = locateToken(previous, characterIndex);
+  const { isMatch, startIndex } = alignToken(
+    previous.tokens,
+    next.tokens,
+    tokenIndex,
+  );
+  return isMatch
+    ? getCharacterIndex(next, startIndex, offset)
+    : getReplacementIndex(next, startIndex);
+}
+
+/** After a deletion at the end, returns the last token: the end itself means "finished". */
+function getReplacementIndex(
+  { tokens, boundaries }: TokenizedText,
+  tokenIndex: number,
+): number {
+  return boundaries[Math.min(tokenIndex, tokens.length - 1)];
+}
+
+function remapBySentence(
+  previousBody: string,
+  nextBody: string,
+  characterIndex: number,
+): number {
+  const previous = tokenizeText(previousBody, SENTENCE_PATTERN);
+  const next = tokenizeText(nextBody, SENTENCE_PATTERN);
+  const { tokenIndex, offset } = locateToken(previous, characterIndex);
+  const { isMatch, startIndex, endIndex } = alignToken(
+    previous.tokens,
+    next.tokens,
+    tokenIndex,
+  );
+  if (isMatch) {
+    return getCharacterIndex(next, startIndex, offset);
+  }
+  const sentence = previous.tokens[tokenIndex];
+  const candidates = next.tokens.slice(startIndex, endIndex);
+  const editedIndex = findEditedSentence(sentence, candidates);
+  if (editedIndex === -1) {
+    return getReplacementIndex(next, startIndex);
+  }
+  const nextOffset = remapByWord(sentence, candidates[editedIndex], offset);
+  return getCharacterIndex(next, startIndex + editedIndex, nextOffset);
+}
+
+/**
+ * Returns the index in `nextBody` of the text at `characterIndex` in `previousBody`.
+ * The start and the end map to themselves. A deleted or rewritten sentence maps to the
+ * start of the text that replaced or followed it.
+ */
+export function remapCharacterIndex(
+  previousBody: string,
+  nextBody: string,
+  characterIndex: number,
+): number {
+  if (characterIndex <= 0 || nextBody === '') {
+    return 0;
+  }
+  if (characterIndex >= previousBody.length) {
+    return nextBody.length;
+  }
+  // Most edits leave the text at the index intact and unique, which needs no diff.
+  const excerpt = previousBody.slice(
+    characterIndex,
+    characterIndex + EXCERPT_LENGTH,
+  );
+  const isDistinctive =
+    excerpt.length === EXCERPT_LENGTH &&
+    findOnlyOccurrence(previousBody, excerpt) !== -1;
+  const excerptIndex = isDistinctive
+    ? findOnlyOccurrence(nextBody, excerpt)
+    : -1;
+  return excerptIndex === -1
+    ? remapBySentence(previousBody, nextBody, characterIndex)
+    : excerptIndex;
+}
