@@ -56,15 +56,15 @@ function pairCommonEnds({ previous, next }: SearchWindow): Map<number, number> {
   return pairs;
 }
 
-/** Pairs the tokens that occur once on each side or, if none does, equally often. */
-function pairByOccurrence({
-  previous,
-  next,
-}: SearchWindow): Map<number, number> {
+/**
+ * Pairs tokens by the most reliable rule that finds any: one occurrence on each side,
+ * then the common prefix and suffix, then equally many occurrences on each side.
+ */
+function pairTokens(searchWindow: SearchWindow): Map<number, number> {
   const uniquePairs = new Map<number, number>();
   const repeatedPairs = new Map<number, number>();
-  const nextOccurrences = indexOccurrences(next);
-  indexOccurrences(previous).forEach((previousIndexes, token) => {
+  const nextOccurrences = indexOccurrences(searchWindow.next);
+  indexOccurrences(searchWindow.previous).forEach((previousIndexes, token) => {
     const nextIndexes = nextOccurrences.get(token);
     if (nextIndexes?.length === previousIndexes.length) {
       const pairs = nextIndexes.length === 1 ? uniquePairs : repeatedPairs;
@@ -73,7 +73,11 @@ function pairByOccurrence({
       );
     }
   });
-  return uniquePairs.size > 0 ? uniquePairs : repeatedPairs;
+  if (uniquePairs.size > 0) {
+    return uniquePairs;
+  }
+  const endPairs = pairCommonEnds(searchWindow);
+  return endPairs.size > 0 ? endPairs : repeatedPairs;
 }
 
 /** Shrinks the window to the tokens between the nearest pair on each side of the target. */
@@ -168,8 +172,7 @@ export function alignToken(
     nextOffset: 0,
   };
   for (let pass = 0; pass < MAX_PASS_COUNT; pass++) {
-    const endPairs = pairCommonEnds(searchWindow);
-    const pairs = endPairs.size > 0 ? endPairs : pairByOccurrence(searchWindow);
+    const pairs = pairTokens(searchWindow);
     if (pairs.size === 0) {
       break;
     }
