@@ -1,0 +1,110 @@
+import type { Database, SqlStatement } from '../../types/database';
+import type {
+  LibraryItem,
+  ScriptSummary,
+  SearchExcerpt,
+  SearchMatch,
+} from '../../types/library';
+import type { Script } from '../../types/script';
+import { getDisplayTitle } from '../../utils/scriptText';
+import { removeTitleLine } from '../derivePreview';
+import { ROW_ID_SUBQUERY, SUMMARY_COLUMNS } from '../scriptStatements';
+import { findHighlights } from './findHighlights';
+import { findPassage } from './findPassage';
+import { normalizeSearchText, removeApostrophes } from './normalizeSearchText';
+import { buildMatchExpression, parseSearchQuery } from './searchQuery';
+import type { SearchTerm } from './searchQuery';
+import { findStems } from './stems';
+
+/**
+ * bm25 saturates with term frequency. A weight above the token count of the longest script
+ * makes one occurrence in a title outrank any number of occurrences in a body.
+ */
+const TITLE_WEIGHT = 1_000_000;
+
+const SELECT_MATCHES = `SELECT id FROM script_index
+  JOIN scripts ON scripts.row_id = script_index.rowid
+  WHERE script_index MATCH ?
+  ORDER BY bm25(script_index, ${TITLE_WEIGHT}, 1), updated_at DESC, row_id DESC`;
+
+/** Parameter: a JSON array of script ids, whose order the rows keep. */
+const SELECT_RESULTS = `SELECT ${SUMMARY_COLUMNS}, body
+  FROM (SELECT key AS position, value AS id FROM json_each(?))
+  JOIN scripts USING (id) JOIN script_bodies USING (row_id)
+  ORDER BY position`;
+
+function buildIndexText(text: string): string {
+  const normalizedText = normalizeSearchText(text);
+  const stems = findStems(normalizedText);
+  return `${removeApostrophes(normalizedText)} ${stems.join(' ')}`;
+}
+
+function buildExcerpt(
+  summary: ScriptSummary,
+  body: string,
+  terms: SearchTerm[],
+): SearchExcerpt {
+  const title = getDisplayTitle(summary);
+  const passage =
+    findPassage(removeTitleLine(body, title), terms) ?? summary.preview;
+  return {
+    title: { text: title, highlights: findHighlights(title, terms) },
+    passage: { text: passage, highlights: findHighlights(passage, terms) },
+  };
+}
+
+/** The FTS5 index over the displayed title and the body of each script. */
+export class SearchIndex {
+  /** The lines of the last indexed body, so that an autosave normalizes only edited lines. */
+  private indexTextByLine = new Map<string, string>();
+
+  constructor(private readonly database: Database) {}
+
+  /** The statement belongs in the transaction that writes the script's row, after that write. */
+  buildUpsert(script: Script): SqlStatement {
+    return {
+      sql: `INSERT OR REPLACE INTO script_index (rowid, title, body)
+        VALUES (${ROW_ID_SUBQUERY}, ?, ?)`,
+      parameters: [
+        script.id,
+        buildIndexText(getDisplayTitle(script)),
+        this.buildBodyIndexText(script.body),
+      ],
+    };
+  }
+
+  async findMatches(query: string): Promise<SearchMatch[]> {
+    const terms = parseSearchQuery(query);
+    if (terms.length === 0) {
+      return [];
+    }
+    return this.database.executeQuery<SearchMatch>(SELECT_MATCHES, [
+      buildMatchExpression(terms),
+    ]);
+  }
+
+  async readResults(
+    query: string,
+    matches: SearchMatch[],
+  ): Promise<LibraryItem[]> {
+    const terms = parseSearchQuery(query);
+    const rows = await this.database.executeQuery<
+      ScriptSummary & Pick<Script, 'body'>
+    >(SELECT_RESULTS, [JSON.stringify(matches.map(match => match.id))]);
+    return rows.map(({ body, ...summary }) => ({
+      ...summary,
+      excerpt: buildExcerpt(summary, body, terms),
+    }));
+  }
+
+  private buildBodyIndexText(body: string): string {
+    const indexTextByLine = new Map<string, string>();
+    const indexLines = body.split('\n').map(line => {
+      const indexText = this.indexTextByLine.get(line) ?? buildIndexText(line);
+      indexTextByLine.set(line, indexText);
+      return indexText;
+    });
+    this.indexTextByLine = indexTextByLine;
+    return indexLines.join('\n');
+  }
+}

@@ -1,0 +1,102 @@
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
+import type { TextRange } from '../../types/text';
+import {
+  RUN_END_TOKEN,
+  normalizeSearchText,
+  removeApostrophes,
+  splitWords,
+} from './normalizeSearchText';
+import type { SearchTerm } from './searchQuery';
+import { findStems } from './stems';
+
+// Normalization changes lengths, so a match is first located by its token offset: the number of
+// token characters before it. Each grapheme contributes a fixed number of those, which maps the
+// offset back to the original text.
+
+const tokenLengthByGrapheme = new Map<string, number>();
+
+function getTokenLength(token: string): number {
+  return token === RUN_END_TOKEN ? 0 : token.length;
+}
+
+function countTokenCharacters(grapheme: string): number {
+  let count = tokenLengthByGrapheme.get(grapheme);
+  if (count === undefined) {
+    const tokens = splitWords(removeApostrophes(normalizeSearchText(grapheme)));
+    count = tokens.reduce((sum, token) => sum + getTokenLength(token), 0);
+    tokenLengthByGrapheme.set(grapheme, count);
+  }
+  return count;
+}
+
+function matchesAt(term: SearchTerm, tokens: string[], index: number): boolean {
+  const lastOffset = term.tokens.length - 1;
+  return term.tokens.every((termToken, offset) => {
+    const token = tokens[index + offset] ?? '';
+    return term.isPrefix && offset === lastOffset
+      ? token.startsWith(termToken)
+      : token === termToken;
+  });
+}
+
+function matchesStem(term: SearchTerm, word: string): boolean {
+  return (
+    word.includes(term.tokens[0]) &&
+    findStems(word).some(stem => matchesAt(term, [stem], 0))
+  );
+}
+
+/** Returns the token offsets of each match, ordered by start. */
+function findTokenRanges(text: string, terms: SearchTerm[]): TextRange[] {
+  const words = splitWords(normalizeSearchText(text));
+  const tokens = words.map(removeApostrophes);
+  const offsets = [0];
+  tokens.forEach((token, index) => {
+    offsets.push(offsets[index] + getTokenLength(token));
+  });
+  const ranges: TextRange[] = [];
+  words.forEach((word, index) => {
+    for (const term of terms) {
+      if (matchesAt(term, tokens, index) || matchesStem(term, word)) {
+        const endIndex = offsets[index + term.tokens.length];
+        ranges.push({ startIndex: offsets[index], endIndex });
+      }
+    }
+  });
+  return ranges;
+}
+
+/** Returns, for each token offset, the range of the grapheme that produced that character. */
+function mapTokenOffsets(text: string): TextRange[] {
+  const graphemeRanges: TextRange[] = [];
+  let startIndex = 0;
+  for (const grapheme of splitGraphemes(text)) {
+    const range = { startIndex, endIndex: startIndex + grapheme.length };
+    for (let count = countTokenCharacters(grapheme); count > 0; count--) {
+      graphemeRanges.push(range);
+    }
+    startIndex = range.endIndex;
+  }
+  return graphemeRanges;
+}
+
+/** Returns the ranges of `text` that match `terms`: whole words, ascending and non-overlapping. */
+export function findHighlights(text: string, terms: SearchTerm[]): TextRange[] {
+  const tokenRanges = findTokenRanges(text, terms);
+  if (tokenRanges.length === 0) {
+    return [];
+  }
+  const graphemeRanges = mapTokenOffsets(text);
+  const highlights: TextRange[] = [];
+  for (const tokenRange of tokenRanges) {
+    const { startIndex } = graphemeRanges[tokenRange.startIndex];
+    const { endIndex } = graphemeRanges[tokenRange.endIndex - 1];
+    const previous = highlights.at(-1);
+    if (previous !== undefined && startIndex <= previous.endIndex) {
+      previous.endIndex = Math.max(previous.endIndex, endIndex);
+    } else {
+      highlights.push({ startIndex, endIndex });
+    }
+  }
+  return highlights;
+}
