@@ -51,13 +51,10 @@ function subscribeToEvents(listener: Listener<SpeechEvent>): Unsubscribe {
 /** Depends on patches/react-native-tts for utterance ids, locale tags and audio focus. */
 export function createTtsSpeechEngine(): SpeechEngine {
   let wasInstallerOpened = false;
-  let selectedVoiceId: string | null = null;
 
   return {
     async listVoices() {
       await waitForConnection(Tts.getInitStatus());
-      // The engine drops its selected voice when it reconnects or loses voice data.
-      selectedVoiceId = null;
       if (wasInstallerOpened) {
         wasInstallerOpened = false;
         await reconnectEngine();
@@ -73,13 +70,8 @@ export function createTtsSpeechEngine(): SpeechEngine {
 
     async configureVoice({ voiceId, pitch, rate }) {
       await waitForConnection(Tts.getInitStatus());
-      // setDefaultVoice fetches the engine's whole voice list on each call.
-      if (voiceId !== selectedVoiceId) {
-        selectedVoiceId = null;
-        await Tts.setDefaultVoice(voiceId);
-        selectedVoiceId = voiceId;
-      }
       await Promise.all([
+        Tts.setDefaultVoice(voiceId),
         Tts.setDefaultPitch(pitch),
         // Without skipTransform, the library maps a rate of 1 to triple speed.
         Tts.setDefaultRate(rate, true),
