@@ -25,6 +25,7 @@ const TITLE_SOURCE_LENGTH = MAX_AUTO_TITLE_LENGTH * 8;
 const WORD_DURATION_MS = Math.round(60_000 / WORDS_PER_MINUTE);
 
 const WHITESPACE_RUN_PATTERN = createRunPattern(WHITESPACE_PATTERN);
+const LINE_BREAK_RUN_PATTERN = createRunPattern(LINE_BREAK_PATTERN);
 const UNSPACED_RUN_PATTERN = createRunPattern(UNSPACED_CHARACTER_PATTERN);
 
 /** 250 Han, 400 kana or 750 other unspaced characters a minute. The first match applies. */
@@ -79,6 +80,19 @@ export function isBlankText(text: string): boolean {
   return !VISIBLE_CHARACTER_PATTERN.test(text);
 }
 
+/** Returns `text` as one trimmed, composed line, or '' when it is blank. */
+export function cleanTitle(text: string): string {
+  if (isBlankText(text)) {
+    return '';
+  }
+  return text
+    .replace(NON_SHAPING_FORMAT_PATTERN, '')
+    .replace(NO_BREAK_SPACE_PATTERN, ' ')
+    .replace(LINE_BREAK_RUN_PATTERN, ' ')
+    .normalize('NFC')
+    .trim();
+}
+
 /** Returns the first non-blank line, trimmed and cut to `MAX_AUTO_TITLE_LENGTH`. */
 export function deriveAutoTitle(body: string): string {
   const startIndex = body.search(VISIBLE_CHARACTER_PATTERN);
@@ -88,11 +102,8 @@ export function deriveAutoTitle(body: string): string {
   const [firstLine] = body
     .slice(startIndex, startIndex + TITLE_SOURCE_LENGTH)
     .split(LINE_BREAK_PATTERN, 1);
-  const cleanLine = firstLine
-    .replace(NON_SHAPING_FORMAT_PATTERN, '')
-    .replace(NO_BREAK_SPACE_PATTERN, ' ')
-    .normalize('NFC');
-  return truncateText(cleanLine, MAX_AUTO_TITLE_LENGTH).trim() || DEFAULT_TITLE;
+  const title = truncateText(cleanTitle(firstLine), MAX_AUTO_TITLE_LENGTH);
+  return title.trimEnd() || DEFAULT_TITLE;
 }
 
 export function getDisplayTitle({
@@ -100,4 +111,9 @@ export function getDisplayTitle({
   autoTitle,
 }: Pick<Script, 'customTitle' | 'autoTitle'>): string {
   return customTitle ?? autoTitle;
+}
+
+/** Native string conversions end text at U+0000. A space keeps every index valid. */
+export function replaceNullCharacters(text: string): string {
+  return text.replaceAll('\0', ' ');
 }
