@@ -1,0 +1,76 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { sizes, spacing } from '../../constants/layout';
+import type { DraftState } from '../../services/draftState';
+import { useTheme } from '../../theme';
+import { formatCount, formatDuration } from '../../utils/formatting';
+import type { TextStatistics } from '../../utils/scriptText';
+import { AppText } from '../ui';
+import EditorActions, { type EditorAction } from './EditorActions';
+import SaveIndicator from './SaveIndicator';
+
+interface Props {
+  state: DraftState;
+  onSelectAction: (action: EditorAction) => void;
+}
+
+function formatStatistics({
+  wordCount,
+  readingTimeMs,
+}: TextStatistics): string {
+  const words = formatCount(wordCount, 'word');
+  const readingSeconds = Math.max(1, readingTimeMs / 1000);
+  return wordCount === 0
+    ? words
+    : `${words} · about ${formatDuration(readingSeconds)}`;
+}
+
+export default function EditorFooter({ state, onSelectAction }: Props) {
+  const { colors } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const isSingleRow = width / fontScale >= sizes.maxContentWidth;
+  return (
+    <View
+      style={[
+        styles.footer,
+        isSingleRow && styles.singleRow,
+        { borderColor: colors.outlineVariant },
+      ]}
+    >
+      <View style={isSingleRow ? styles.statusColumn : styles.statusRow}>
+        <AppText
+          variant="caption"
+          color="onSurfaceVariant"
+          tabular
+          style={styles.statistics}
+        >
+          {formatStatistics(state.statistics)}
+        </AppText>
+        {!state.isBlank && <SaveIndicator status={state.saveStatus} />}
+      </View>
+      <View style={isSingleRow && styles.actionsColumn}>
+        <EditorActions disabled={state.isBlank} onSelect={onSelectAction} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: {
+    gap: 10,
+    paddingHorizontal: spacing.lg,
+    paddingTop: 10,
+    paddingBottom: spacing.sm,
+    borderTopWidth: 1,
+  },
+  singleRow: { flexDirection: 'row', alignItems: 'center' },
+  statusRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+    paddingHorizontal: spacing.xs,
+  },
+  statusColumn: { flex: 2, paddingHorizontal: spacing.xs },
+  actionsColumn: { flex: 3 },
+  statistics: { flexShrink: 1 },
+});

@@ -1,0 +1,48 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import { StyleSheet, View } from 'react-native';
+import { sizes, spacing } from '../../constants/layout';
+import { useTheme } from '../../theme';
+import { getTextDirection } from '../../utils/writingSystem';
+import { AppText, PressableScale } from '../ui';
+
+interface Props {
+  title: string;
+  onPress: () => void;
+}
+
+export default function TitleButton({ title, onPress }: Props) {
+  const { colors } = useTheme();
+  return (
+    <PressableScale
+      accessibilityLabel={`Rename ${title}`}
+      onPress={() => onPress()}
+      style={styles.button}
+    >
+      <AppText
+        variant="heading"
+        direction={getTextDirection(title)}
+        numberOfLines={1}
+        style={styles.title}
+      >
+        {title}
+      </AppText>
+      <View>
+        <Pencil size={15} color={colors.onSurfaceVariant} />
+      </View>
+    </PressableScale>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    maxWidth: '100%',
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xs,
+  },
+  title: { flexShrink: 1 },
+});
