@@ -1,0 +1,134 @@
+import {
+  type AccessibilityActionEvent,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { radii, spacing } from '../../constants/layout';
+import { useTheme } from '../../theme';
+import type { LibraryItem } from '../../types/library';
+import { formatCount, formatDuration } from '../../utils/formatting';
+import { formatUpdatedDate } from '../../utils/formatUpdatedDate';
+import { getDisplayTitle } from '../../utils/scriptText';
+import { getTextDirection } from '../../utils/writingSystem';
+import { AppText, PressableScale } from '../ui';
+import HighlightedSpans from './HighlightedSpans';
+import PrompterButton, { usePrompterButtonWidth } from './PrompterButton';
+import { MENU_ITEMS, type ScriptCommandHandler } from './scriptCommands';
+
+interface Props {
+  script: LibraryItem;
+  isResumable: boolean;
+  onCommand: ScriptCommandHandler;
+}
+
+const LINE_COUNT = 2;
+
+const ACCESSIBILITY_ACTIONS = [
+  { name: 'longpress', label: 'Show actions' },
+  ...MENU_ITEMS.map(({ command, label }) => ({ name: command, label })),
+];
+
+function formatDetails(script: LibraryItem): string {
+  return [
+    formatCount(script.wordCount, 'word'),
+    formatDuration(script.readingSeconds),
+    formatUpdatedDate(new Date(script.updatedAt), new Date()),
+  ].join(' · ');
+}
+
+/** `AppText` sets the direction of its first paragraph only. */
+function formatPreview({ preview, textDirection }: LibraryItem): string {
+  return textDirection === 'rtl' ? preview.replace('\n', '\n\u200F') : preview;
+}
+
+export default function ScriptCard({ script, isResumable, onCommand }: Props) {
+  const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const buttonWidth = usePrompterButtonWidth(isResumable);
+  const { customTitle, excerpt, textDirection } = script;
+  const title = getDisplayTitle(script);
+  const details = formatDetails(script);
+  // Larger text gets more lines, so that the same words and search match stay visible.
+  const lineCount = Math.round(LINE_COUNT * Math.max(1, fontScale));
+
+  function handleAccessibilityAction({
+    nativeEvent,
+  }: AccessibilityActionEvent) {
+    const item = MENU_ITEMS.find(
+      ({ command }) => command === nativeEvent.actionName,
+    );
+    onCommand(item?.command ?? 'openMenu', script);
+  }
+
+  return (
+    <View>
+      <PressableScale
+        accessibilityLabel={title}
+        accessibilityHint={details}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={handleAccessibilityAction}
+        onPress={() => onCommand('openEditor', script)}
+        onLongPress={() => onCommand('openMenu', script)}
+        style={[styles.card, { backgroundColor: colors.surfaceContainer }]}
+      >
+        <AppText
+          variant="heading"
+          direction={
+            customTitle ? getTextDirection(customTitle) : textDirection
+          }
+          numberOfLines={lineCount}
+        >
+          {excerpt ? <HighlightedSpans {...excerpt.title} /> : title}
+        </AppText>
+        {script.preview !== '' && (
+          <AppText
+            color="onSurfaceVariant"
+            direction={textDirection}
+            numberOfLines={lineCount}
+          >
+            {excerpt ? (
+              <HighlightedSpans {...excerpt.passage} />
+            ) : (
+              formatPreview(script)
+            )}
+          </AppText>
+        )}
+        <View style={[styles.footer, { marginRight: buttonWidth }]}>
+          <AppText variant="caption" color="onSurfaceVariant">
+            {details}
+          </AppText>
+        </View>
+      </PressableScale>
+      {/* A sibling of the card, because a screen reader treats a button's content as one item. */}
+      <View style={styles.prompterButton}>
+        <PrompterButton
+          scriptTitle={title}
+          isResumable={isResumable}
+          onPress={() => onCommand('openPrompter', script)}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: 2,
+    paddingTop: 14,
+    paddingBottom: 10,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.card,
+  },
+  footer: {
+    minHeight: 36,
+    justifyContent: 'center',
+    marginTop: spacing.xs,
+    paddingRight: spacing.xs,
+  },
+  prompterButton: {
+    position: 'absolute',
+    right: spacing.sm,
+    bottom: spacing.xs,
+  },
+});
