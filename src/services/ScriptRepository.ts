@@ -1,5 +1,10 @@
 import type { Database } from '../types/database';
-import type { LibraryItem, ScriptSummary, SearchMatch } from '../types/library';
+import type {
+  LibraryItem,
+  ScriptSummary,
+  SearchMatch,
+  StoredScript,
+} from '../types/library';
 import type {
   ReadingPosition,
   Script,
@@ -8,7 +13,7 @@ import type {
 } from '../types/script';
 import type { Listener, Unsubscribe } from '../types/subscription';
 import { EventEmitter } from '../utils/EventEmitter';
-import { getDisplayTitle } from '../utils/scriptText';
+import { getDisplayTitle, measureText } from '../utils/scriptText';
 import { SerialQueue } from '../utils/SerialQueue';
 import { applyScriptChanges, buildNewScript } from './applyScriptChanges';
 import { deriveCopyTitle } from './deriveCopyTitle';
@@ -38,6 +43,7 @@ export class ScriptRepository {
   private readonly queue = new SerialQueue();
   private readonly events = new EventEmitter<ScriptEvent>();
   private readonly searchIndex: SearchIndex;
+  private lastTimestamp = 0;
 
   constructor(private readonly database: Database) {
     this.searchIndex = new SearchIndex(database);
@@ -87,7 +93,11 @@ export class ScriptRepository {
   updateScript(id: string, changes: Partial<ScriptContent>): Promise<Script> {
     return this.queue.enqueueTask(async () => {
       const storedScript = await this.readExistingScript(id);
-      const script = applyScriptChanges(storedScript, changes, Date.now());
+      const script = applyScriptChanges(
+        storedScript,
+        changes,
+        this.createTimestamp(),
+      );
       return script === storedScript ? script : this.writeScript(script);
     });
   }
@@ -127,19 +137,29 @@ export class ScriptRepository {
 
   /** Undoes a deletion: `script` keeps its id, dates and reading position. */
   restoreScript(script: Script): Promise<Script> {
-    return this.queue.enqueueTask(() => this.writeScript(script));
+    return this.queue.enqueueTask(() =>
+      this.writeScript({ ...script, ...measureText(script.body) }),
+    );
+  }
+
+  /** Strictly increasing, so that two writes in one millisecond sort in their real order. */
+  private createTimestamp(): number {
+    this.lastTimestamp = Math.max(Date.now(), this.lastTimestamp + 1);
+    return this.lastTimestamp;
   }
 
   private readSummaries(): Promise<ScriptSummary[]> {
     return this.database.executeQuery<ScriptSummary>(SELECT_SUMMARIES);
   }
 
-  private async readScript(id: string): Promise<Script | null> {
-    const rows = await this.database.executeQuery<Script>(SELECT_SCRIPT, [id]);
+  private async readScript(id: string): Promise<StoredScript | null> {
+    const rows = await this.database.executeQuery<StoredScript>(SELECT_SCRIPT, [
+      id,
+    ]);
     return rows[0] ?? null;
   }
 
-  private async readExistingScript(id: string): Promise<Script> {
+  private async readExistingScript(id: string): Promise<StoredScript> {
     const script = await this.readScript(id);
     if (script === null) {
       throw new ScriptNotFoundError(id);
@@ -150,10 +170,12 @@ export class ScriptRepository {
   private async insertScript(content: Partial<ScriptContent>): Promise<Script> {
     const [{ id }] =
       await this.database.executeQuery<Pick<Script, 'id'>>(SELECT_UUID);
-    return this.writeScript(buildNewScript(id, content, Date.now()));
+    return this.writeScript(
+      buildNewScript(id, content, this.createTimestamp()),
+    );
   }
 
-  private async writeScript(script: Script): Promise<Script> {
+  private async writeScript(script: StoredScript): Promise<Script> {
     await this.database.executeBatch([
       buildRowUpsert(script),
       buildBodyUpsert(script),

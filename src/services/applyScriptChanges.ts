@@ -1,14 +1,15 @@
 import { MAX_BODY_LENGTH } from '../constants/script';
-import type { Script, ScriptContent } from '../types/script';
+import type { StoredScript } from '../types/library';
+import type { ScriptContent } from '../types/script';
 import { remapCharacterIndex } from '../utils/remapCharacterIndex';
-import { countWords, deriveAutoTitle, isBlankText } from '../utils/scriptText';
+import {
+  cleanTitle,
+  deriveAutoTitle,
+  replaceNullCharacters,
+} from '../utils/scriptText';
+import { updateStatistics } from '../utils/updateStatistics';
 
-/** The driver ends text at U+0000 on read. A space keeps every character index valid. */
-function replaceNullCharacters(text: string): string {
-  return text.replaceAll('\0', ' ');
-}
-
-function remapScrollOffset(script: Script, nextBody: string): number {
+function remapScrollOffset(script: StoredScript, nextBody: string): number {
   if (script.lastScrollOffset === 0 || nextBody === '') {
     return 0;
   }
@@ -17,7 +18,7 @@ function remapScrollOffset(script: Script, nextBody: string): number {
   return remapCharacterIndex(body, nextBody, characterIndex) / nextBody.length;
 }
 
-function applyBody(script: Script, typedBody: string): Script {
+function applyBody(script: StoredScript, typedBody: string): StoredScript {
   if (typedBody.length > MAX_BODY_LENGTH) {
     throw new RangeError(
       `body has ${typedBody.length} characters; the limit is ${MAX_BODY_LENGTH}.`,
@@ -29,17 +30,19 @@ function applyBody(script: Script, typedBody: string): Script {
   }
   return {
     ...script,
+    ...updateStatistics(script, script.body, body),
     body,
     autoTitle: deriveAutoTitle(body),
-    wordCount: countWords(body),
     lastScrollOffset: remapScrollOffset(script, body),
     bodyRevision: script.bodyRevision + 1,
   };
 }
 
-function applyCustomTitle(script: Script, typedTitle: string | null): Script {
-  const trimmedTitle = replaceNullCharacters(typedTitle ?? '').trim();
-  const customTitle = isBlankText(trimmedTitle) ? null : trimmedTitle;
+function applyCustomTitle(
+  script: StoredScript,
+  typedTitle: string | null,
+): StoredScript {
+  const customTitle = cleanTitle(typedTitle ?? '') || null;
   return customTitle === script.customTitle
     ? script
     : { ...script, customTitle };
@@ -51,10 +54,10 @@ function applyCustomTitle(script: Script, typedTitle: string | null): Script {
  * Throws `RangeError` for a body longer than `MAX_BODY_LENGTH`.
  */
 export function applyScriptChanges(
-  script: Script,
+  script: StoredScript,
   changes: Partial<ScriptContent>,
   timestamp: number,
-): Script {
+): StoredScript {
   const {
     body = script.body,
     customTitle = script.customTitle,
@@ -71,14 +74,15 @@ export function buildNewScript(
   id: string,
   content: Partial<ScriptContent>,
   timestamp: number,
-): Script {
-  const emptyScript: Script = {
+): StoredScript {
+  const emptyScript: StoredScript = {
     id,
     body: '',
     customTitle: null,
     language: null,
     autoTitle: deriveAutoTitle(''),
     wordCount: 0,
+    readingTimeMs: 0,
     createdAt: timestamp,
     updatedAt: timestamp,
     lastScrollOffset: 0,

@@ -1,5 +1,4 @@
-import { MAX_AUTO_TITLE_LENGTH } from '../constants/script';
-import { deriveAutoTitle } from '../utils/scriptText';
+import { cleanTitle } from '../utils/scriptText';
 import { truncateText } from '../utils/truncateText';
 import {
   LINE_BREAK_PATTERN,
@@ -21,8 +20,7 @@ function splitFirstLine(text: string): { line: string; remainder: string } {
 export function removeTitleLine(body: string, title: string): string {
   const { line, remainder } = splitFirstLine(body);
   const isShownInFull =
-    line.slice(0, MAX_PREVIEW_LENGTH).normalize('NFC').length <=
-      MAX_AUTO_TITLE_LENGTH && deriveAutoTitle(line) === title;
+    line.length <= MAX_PREVIEW_LENGTH && cleanTitle(line) === title;
   return isShownInFull ? remainder : body;
 }
 

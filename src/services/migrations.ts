@@ -19,7 +19,7 @@ export const MIGRATIONS: Migration[] = [
         preview TEXT NOT NULL,
         text_direction TEXT NOT NULL,
         word_count INTEGER NOT NULL,
-        reading_seconds REAL NOT NULL,
+        reading_time_ms INTEGER NOT NULL,
         language TEXT,
         created_at INTEGER NOT NULL,
         updated_at INTEGER NOT NULL,

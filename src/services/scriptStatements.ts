@@ -1,16 +1,15 @@
 import type { SqlStatement } from '../types/database';
-import type { Script } from '../types/script';
-import { estimateReadingSeconds, getDisplayTitle } from '../utils/scriptText';
+import type { StoredScript } from '../types/library';
+import { getDisplayTitle } from '../utils/scriptText';
 import { getTextDirection } from '../utils/writingSystem';
 import { buildUpsertStatement } from './buildUpsertStatement';
 import { derivePreview } from './derivePreview';
 
 const COMMON_COLUMNS = `id, custom_title AS customTitle, auto_title AS autoTitle,
-  word_count AS wordCount, created_at AS createdAt, updated_at AS updatedAt,
-  last_scroll_offset AS lastScrollOffset`;
+  word_count AS wordCount, reading_time_ms AS readingTimeMs, created_at AS createdAt,
+  updated_at AS updatedAt, last_scroll_offset AS lastScrollOffset`;
 
-export const SUMMARY_COLUMNS = `${COMMON_COLUMNS}, preview,
-  text_direction AS textDirection, reading_seconds AS readingSeconds`;
+export const SUMMARY_COLUMNS = `${COMMON_COLUMNS}, preview, text_direction AS textDirection`;
 
 /** The key that `scripts`, `script_bodies` and `script_index` share. Parameter: script id. */
 export const ROW_ID_SUBQUERY = '(SELECT row_id FROM scripts WHERE id = ?)';
@@ -39,7 +38,7 @@ export const UPDATE_READING_POSITION = `UPDATE scripts
   WHERE id = ? AND body_revision = ?
   RETURNING last_scroll_offset AS lastScrollOffset`;
 
-export function buildRowUpsert(script: Script): SqlStatement {
+export function buildRowUpsert(script: StoredScript): SqlStatement {
   return buildUpsertStatement('scripts', {
     id: script.id,
     custom_title: script.customTitle,
@@ -47,7 +46,7 @@ export function buildRowUpsert(script: Script): SqlStatement {
     preview: derivePreview(script.body, getDisplayTitle(script)),
     text_direction: getTextDirection(script.body),
     word_count: script.wordCount,
-    reading_seconds: estimateReadingSeconds(script.body),
+    reading_time_ms: script.readingTimeMs,
     language: script.language,
     created_at: script.createdAt,
     updated_at: script.updatedAt,
@@ -57,7 +56,7 @@ export function buildRowUpsert(script: Script): SqlStatement {
   });
 }
 
-export function buildBodyUpsert(script: Script): SqlStatement {
+export function buildBodyUpsert(script: StoredScript): SqlStatement {
   return {
     sql: `INSERT OR REPLACE INTO script_bodies (row_id, body) VALUES (${ROW_ID_SUBQUERY}, ?)`,
     parameters: [script.id, script.body],

@@ -1,15 +1,19 @@
 import type { Script } from './script';
 import type { TextDirection, TextRange } from './text';
 
+/** A script as the database holds it. */
+export interface StoredScript extends Script {
+  readingTimeMs: number;
+}
+
 /** What a Library card needs; it is read without loading the body. */
 export interface ScriptSummary extends Omit<
-  Script,
+  StoredScript,
   'body' | 'bodyRevision' | 'language'
 > {
   /** The first two non-blank lines that the title does not already show. */
   preview: string;
   textDirection: TextDirection;
-  readingSeconds: number;
 }
 
 export interface HighlightedText {

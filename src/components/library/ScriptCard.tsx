@@ -32,7 +32,7 @@ const ACCESSIBILITY_ACTIONS = [
 function formatDetails(script: LibraryItem): string {
   return [
     formatCount(script.wordCount, 'word'),
-    formatDuration(script.readingSeconds),
+    formatDuration(script.readingTimeMs / 1000),
     formatUpdatedDate(new Date(script.updatedAt), new Date()),
   ].join(' · ');
 }

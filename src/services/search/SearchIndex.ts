@@ -11,10 +11,9 @@ import { removeTitleLine } from '../derivePreview';
 import { ROW_ID_SUBQUERY, SUMMARY_COLUMNS } from '../scriptStatements';
 import { findHighlights } from './findHighlights';
 import { findPassage } from './findPassage';
-import { normalizeSearchText, removeApostrophes } from './normalizeSearchText';
+import { IndexTextBuilder, buildIndexText } from './IndexTextBuilder';
 import { buildMatchExpression, parseSearchQuery } from './searchQuery';
 import type { SearchTerm } from './searchQuery';
-import { findStems } from './stems';
 
 /**
  * bm25 saturates with term frequency. A weight above the token count of the longest script
@@ -33,12 +32,6 @@ const SELECT_RESULTS = `SELECT ${SUMMARY_COLUMNS}, body
   JOIN scripts USING (id) JOIN script_bodies USING (row_id)
   ORDER BY position`;
 
-function buildIndexText(text: string): string {
-  const normalizedText = normalizeSearchText(text);
-  const stems = findStems(normalizedText);
-  return `${removeApostrophes(normalizedText)} ${stems.join(' ')}`;
-}
-
 function buildExcerpt(
   summary: ScriptSummary,
   body: string,
@@ -55,8 +48,7 @@ function buildExcerpt(
 
 /** The FTS5 index over the displayed title and the body of each script. */
 export class SearchIndex {
-  /** The lines of the last indexed body, so that an autosave normalizes only edited lines. */
-  private indexTextByLine = new Map<string, string>();
+  private readonly textBuilder = new IndexTextBuilder();
 
   constructor(private readonly database: Database) {}
 
@@ -68,7 +60,7 @@ export class SearchIndex {
       parameters: [
         script.id,
         buildIndexText(getDisplayTitle(script)),
-        this.buildBodyIndexText(script.body),
+        this.textBuilder.buildBodyText(script.body),
       ],
     };
   }
@@ -95,16 +87,5 @@ export class SearchIndex {
       ...summary,
       excerpt: buildExcerpt(summary, body, terms),
     }));
-  }
-
-  private buildBodyIndexText(body: string): string {
-    const indexTextByLine = new Map<string, string>();
-    const indexLines = body.split('\n').map(line => {
-      const indexText = this.indexTextByLine.get(line) ?? buildIndexText(line);
-      indexTextByLine.set(line, indexText);
-      return indexText;
-    });
-    this.indexTextByLine = indexTextByLine;
-    return indexLines.join('\n');
   }
 }

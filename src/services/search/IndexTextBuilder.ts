@@ -1,0 +1,25 @@
+import { normalizeSearchText, removeApostrophes } from './normalizeSearchText';
+import { findStems } from './stems';
+
+/** Returns the tokens of `text`, followed by their stems so that no stem interrupts a phrase. */
+export function buildIndexText(text: string): string {
+  const normalizedText = normalizeSearchText(text);
+  const stems = findStems(normalizedText);
+  return `${removeApostrophes(normalizedText)} ${stems.join(' ')}`;
+}
+
+/** Caches the lines of the last body, so that an autosave normalizes only the edited ones. */
+export class IndexTextBuilder {
+  private indexTextByLine = new Map<string, string>();
+
+  buildBodyText(body: string): string {
+    const indexTextByLine = new Map<string, string>();
+    const indexLines = body.split('\n').map(line => {
+      const indexText = this.indexTextByLine.get(line) ?? buildIndexText(line);
+      indexTextByLine.set(line, indexText);
+      return indexText;
+    });
+    this.indexTextByLine = indexTextByLine;
+    return indexLines.join('\n');
+  }
+}
