@@ -11,6 +11,7 @@ export { default as ModalSheet } from './ModalSheet';
 export { default as NoticeBanner } from './NoticeBanner';
 export { default as PressableScale } from './PressableScale';
 export { default as ProgressBar } from './ProgressBar';
+export { default as ScreenActions } from './ScreenActions';
 export { default as ScreenLayout } from './ScreenLayout';
 export { default as SegmentedControl } from './SegmentedControl';
 export { default as Slider } from './Slider';

@@ -1,0 +1,60 @@
+import PictureInPicture2 from 'lucide-react-native/icons/picture-in-picture-2';
+import { StyleSheet, View } from 'react-native';
+import { radii, sizes, spacing } from '../../constants/layout';
+import { useServices } from '../../hooks/useServices';
+import { useStore } from '../../hooks/useStore';
+import { useTheme } from '../../theme';
+import { getDisplayTitle } from '../../utils/scriptText';
+import { AppText, Button, EntranceView } from '../ui';
+
+/** Shows that the floating window is open, and closes it. */
+export default function OverlayStatusBanner() {
+  const { overlay } = useServices();
+  const { isOpen, script } = useStore(overlay);
+  const { colors } = useTheme();
+
+  if (!isOpen || !script) {
+    return null;
+  }
+  return (
+    <EntranceView
+      style={[styles.banner, { backgroundColor: colors.primaryContainer }]}
+    >
+      <PictureInPicture2
+        size={sizes.smallIcon}
+        color={colors.onPrimaryContainer}
+      />
+      <View accessible style={styles.text}>
+        <AppText variant="caption" weight="semibold">
+          Prompter active
+        </AppText>
+        <AppText
+          variant="caption"
+          color="onSurfaceVariant"
+          direction="ltr"
+          numberOfLines={1}
+        >
+          {getDisplayTitle(script)}
+        </AppText>
+      </View>
+      <Button
+        label="Close"
+        accessibilityLabel="Close prompter"
+        variant="plain"
+        onPress={() => overlay.stopOverlay()}
+      />
+    </EntranceView>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: spacing.lg,
+    marginVertical: spacing.sm,
+    paddingLeft: 14,
+    borderRadius: radii.field,
+  },
+  text: { flex: 1, paddingLeft: 10, paddingVertical: spacing.xs },
+});

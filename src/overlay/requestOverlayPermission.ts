@@ -1,0 +1,41 @@
+import type { OverlayHost } from '../types/overlay';
+import type { AppLifecycle } from '../types/system';
+
+const POLL_INTERVAL_MS = 250;
+
+function visitSettingsPage(
+  host: OverlayHost,
+  lifecycle: AppLifecycle,
+): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const unsubscribe = lifecycle.subscribe(isForeground => {
+      if (isForeground) {
+        unsubscribe();
+        resolve();
+      }
+    });
+    host.openSettings().catch(error => {
+      unsubscribe();
+      reject(error);
+    });
+  });
+}
+
+/**
+ * Opens the system permission page and resolves, once the user returns, to whether the
+ * permission is granted. Rejects when the device has no such page.
+ */
+export async function requestOverlayPermission(
+  host: OverlayHost,
+  lifecycle: AppLifecycle,
+): Promise<boolean> {
+  await visitSettingsPage(host, lifecycle);
+  const deadline = Date.now() + host.permissionGrantDelayMs;
+  while (!(await host.canDrawOverlays())) {
+    if (Date.now() >= deadline) {
+      return false;
+    }
+    await new Promise<void>(resolve => setTimeout(resolve, POLL_INTERVAL_MS));
+  }
+  return true;
+}
