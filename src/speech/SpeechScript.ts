@@ -49,8 +49,8 @@ export class SpeechScript {
     const remappedIndex = this.chunks.findIndex(
       ({ text, startIndex }) => characterIndex < startIndex + text.length,
     );
-    // The rest of the script was deleted, so reading starts over.
-    return remappedIndex === -1 ? 0 : remappedIndex;
+    const lastIndex = Math.max(0, this.chunks.length - 1);
+    return remappedIndex === -1 ? lastIndex : remappedIndex;
   }
 
   /** Estimates the time from the start of `chunkIndex` to the end of the script. */

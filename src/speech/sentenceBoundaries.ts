@@ -9,6 +9,9 @@ const INVISIBLE_RUN_PATTERN = createRunPattern(INVISIBLE_CHARACTER_PATTERN);
 /** No-break spaces and full-width ASCII, whose NFKC forms have the same length. */
 const ASCII_VARIANT_PATTERN = /[\u00A0\u202F\uFF01-\uFF5E]+/g;
 
+/** The Greek, Armenian and Burmese rules of sentencex take half of an emoji for a full stop. */
+const SURROGATE_PATTERN = /[\uD800-\uDFFF]/g;
+
 /** sentencex lists each of these as the other's fallback, and overflows the stack. */
 const UNSUPPORTED_LANGUAGES = new Set(['cdo', 'nan']);
 
@@ -32,6 +35,7 @@ export function findSentenceBoundaries(
   const invisibleRuns = [...line.matchAll(INVISIBLE_RUN_PATTERN)];
   const cleanLine = line
     .replace(INVISIBLE_RUN_PATTERN, '')
+    .replace(SURROGATE_PATTERN, '\uFFFD')
     .replace(ASCII_VARIANT_PATTERN, run => run.normalize('NFKC'));
   const sentences = segment(
     UNSUPPORTED_LANGUAGES.has(language) ? 'en' : language,

@@ -6,7 +6,10 @@ import { parseLocale } from './parseLocale';
 import { findSentenceBoundaries } from './sentenceBoundaries';
 
 /** Bounds the quadratic cost of `findSentenceBoundaries`, and so the length of a sentence. */
-const WINDOW_LENGTH = 1000;
+const MAX_WINDOW_LENGTH = 1000;
+
+/** The longer window is searched only when the shorter one holds no whole sentence. */
+const WINDOW_LENGTHS = [400, MAX_WINDOW_LENGTH];
 
 /** Where to split a sentence that is too long, best first: after a clause, after a word. */
 const SPLIT_PATTERNS = [/^.*(?:[,;:،؛]\s|[，、；：—])/, /^.*[\s\u200B]/];
@@ -48,11 +51,16 @@ function splitIntoLines(text: string): SpeechChunk[] {
 
 /** Returns the ends of the sentences in the first window of `text`; at least one. */
 function findLeadingSentenceEnds(text: string, language: string): number[] {
-  if (text.length <= WINDOW_LENGTH) {
-    return [...findSentenceBoundaries(text, language), text.length];
+  for (const windowLength of WINDOW_LENGTHS) {
+    const ends = findSentenceBoundaries(text.slice(0, windowLength), language);
+    if (text.length <= windowLength) {
+      return [...ends, text.length];
+    }
+    if (ends.length > 0) {
+      return ends;
+    }
   }
-  const ends = findSentenceBoundaries(text.slice(0, WINDOW_LENGTH), language);
-  return ends.length > 0 ? ends : [findSplitIndex(text, WINDOW_LENGTH)];
+  return [findSplitIndex(text, MAX_WINDOW_LENGTH)];
 }
 
 function splitIntoSentences(
@@ -66,7 +74,7 @@ function splitIntoSentences(
     // One more code point shows whether the line, or a grapheme, continues past the window.
     const text = line.text.slice(
       windowOffset,
-      windowOffset + WINDOW_LENGTH + 2,
+      windowOffset + MAX_WINDOW_LENGTH + 2,
     );
     for (const sentenceEnd of findLeadingSentenceEnds(text, language)) {
       sentences.push(sliceChunk(line, startOffset, windowOffset + sentenceEnd));
