@@ -7,5 +7,7 @@ export interface Scenario {
   /** Shown in the panel: the state, and what to tap to see it. */
   description: string;
   /** Runs before the app starts, after the sample scripts are stored. */
-  configureAdapters(adapters: PreviewAdapters): void | Promise<void>;
+  configureAdapters?(adapters: PreviewAdapters): void | Promise<void>;
+  /** Runs once storage is open, before the first screen renders. */
+  configureAfterStartup?(adapters: PreviewAdapters): void;
 }

@@ -8,6 +8,7 @@ import {
   type NativeStackNavigationProp,
 } from '@react-navigation/native-stack';
 import { Keyboard } from 'react-native';
+import { WEBSITE_URL } from '../constants/appInfo';
 import { useServices } from '../hooks/useServices';
 import AboutScreen from '../screens/AboutScreen';
 import EditorScreen from '../screens/EditorScreen';
@@ -16,7 +17,6 @@ import LicensesScreen from '../screens/LicensesScreen';
 import OverlayPermissionScreen from '../screens/OverlayPermissionScreen';
 import SettingsScreen from '../screens/SettingsScreen';
 import { useTheme } from '../theme';
-import { WEBSITE_URL } from '../constants/appInfo';
 import FocusObserver from './FocusObserver';
 
 type AppRoutes = {

@@ -1,0 +1,71 @@
+import type { OverlayFrame } from '../../src/types/overlay';
+import { clampValue } from '../../src/utils/settingRange';
+
+export interface ScreenSize {
+  width: number;
+  height: number;
+}
+
+export interface Translation {
+  translationX: number;
+  translationY: number;
+}
+
+const MIN_WIDTH = 160;
+const MIN_HEIGHT = 120;
+const SNAP_DISTANCE = 8;
+const DEFAULT_MARGIN = 12;
+
+export function getDefaultFrame(screen: ScreenSize): OverlayFrame {
+  const width = Math.min(screen.width - 2 * DEFAULT_MARGIN, 480);
+  return {
+    x: (screen.width - width) / 2,
+    y: DEFAULT_MARGIN,
+    width,
+    height: 380,
+  };
+}
+
+export function clampFrame(
+  frame: OverlayFrame,
+  screen: ScreenSize,
+): OverlayFrame {
+  const width = Math.round(Math.min(frame.width, screen.width));
+  const height = Math.round(Math.min(frame.height, screen.height));
+  return {
+    x: Math.round(clampValue(frame.x, 0, screen.width - width)),
+    y: Math.round(clampValue(frame.y, 0, screen.height - height)),
+    width,
+    height,
+  };
+}
+
+export function moveFrame(
+  frame: OverlayFrame,
+  { translationX, translationY }: Translation,
+  screen: ScreenSize,
+): OverlayFrame {
+  const centeredX = (screen.width - frame.width) / 2;
+  const draggedX = frame.x + translationX;
+  const x =
+    Math.abs(draggedX - centeredX) <= SNAP_DISTANCE ? centeredX : draggedX;
+  return clampFrame({ ...frame, x, y: frame.y + translationY }, screen);
+}
+
+export function resizeFrame(
+  frame: OverlayFrame,
+  { translationX, translationY }: Translation,
+  screen: ScreenSize,
+): OverlayFrame {
+  const width = clampValue(
+    frame.width + translationX,
+    MIN_WIDTH,
+    screen.width - frame.x,
+  );
+  const height = clampValue(
+    frame.height + translationY,
+    MIN_HEIGHT,
+    screen.height - frame.y,
+  );
+  return clampFrame({ ...frame, width, height }, screen);
+}

@@ -1,0 +1,13 @@
+import { exportScenarios } from './exportScenarios';
+import { overlayScenarios } from './overlayScenarios';
+import type { Scenario } from './Scenario';
+import { speechScenarios } from './speechScenarios';
+import { storageScenarios } from './storageScenarios';
+
+export const SCENARIOS: Scenario[] = [
+  { name: 'samples', description: 'Adds sample scripts. Nothing fails.' },
+  ...overlayScenarios,
+  ...storageScenarios,
+  ...speechScenarios,
+  ...exportScenarios,
+];
