@@ -9,7 +9,7 @@ import {
 } from '../utils/unicodePatterns';
 
 /** Of the 255-byte name limit, leaves 55 for our suffixes and MediaStore's pending prefix. */
-export const MAX_BASE_NAME_BYTES = 200;
+const MAX_BASE_NAME_BYTES = 200;
 
 const DEFAULT_BASE_NAME = 'Untitled';
 
