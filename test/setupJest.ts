@@ -1,4 +1,5 @@
 import '@shopify/flash-list/jestSetup';
+import './failOnConsoleOutput';
 
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
