@@ -2,7 +2,8 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { defineConfig } from '@playwright/test';
 
-const PORT = 5183;
+// The default of `npm run dev`: Vite allows one dev server per project, so a running one is reused.
+const PORT = 5173;
 
 /** Returns undefined when there is none, which selects Playwright's own download. */
 function findChromium(): string | undefined {
@@ -33,7 +34,7 @@ export default defineConfig({
     },
   ],
   webServer: {
-    command: `npm run dev -- --port ${PORT} --strictPort`,
+    command: 'npm run dev -- --strictPort',
     port: PORT,
     reuseExistingServer: !process.env.CI,
   },
