@@ -15,11 +15,13 @@ import type { Listener, Unsubscribe } from '../types/subscription';
 import { EventEmitter } from '../utils/EventEmitter';
 import { getDisplayTitle, measureText } from '../utils/scriptText';
 import { SerialQueue } from '../utils/SerialQueue';
+import { sortScripts } from '../utils/sortScripts';
 import { applyScriptChanges, buildNewScript } from './applyScriptChanges';
 import { deriveCopyTitle } from './deriveCopyTitle';
+import { readJsonRows } from './readJsonRows';
 import {
   SELECT_SCRIPT,
-  SELECT_SUMMARIES,
+  SELECT_SUMMARIES_AS_JSON,
   SELECT_UUID,
   UPDATE_READING_POSITION,
   buildBodyUpsert,
@@ -69,7 +71,9 @@ export class ScriptRepository {
 
   /** Resolves to every script without its body, most recently updated first. */
   listScripts(): Promise<ScriptSummary[]> {
-    return this.queue.enqueueTask(() => this.readSummaries());
+    return this.queue.enqueueTask(async () =>
+      sortScripts(await this.readSummaries(), 'newest'),
+    );
   }
 
   /** Resolves to the matches, best first. A blank `query` matches every script. */
@@ -149,7 +153,7 @@ export class ScriptRepository {
   }
 
   private readSummaries(): Promise<ScriptSummary[]> {
-    return this.database.executeQuery<ScriptSummary>(SELECT_SUMMARIES);
+    return readJsonRows(this.database, SELECT_SUMMARIES_AS_JSON);
   }
 
   private async readScript(id: string): Promise<StoredScript | null> {

@@ -1,25 +1,62 @@
 import type { SqlStatement } from '../types/database';
-import type { StoredScript } from '../types/library';
+import type { ScriptSummary, StoredScript } from '../types/library';
 import { getDisplayTitle } from '../utils/scriptText';
 import { getTextDirection } from '../utils/writingSystem';
 import { buildUpsertStatement } from './buildUpsertStatement';
 import { derivePreview } from './derivePreview';
 
-const COMMON_COLUMNS = `id, custom_title AS customTitle, auto_title AS autoTitle,
-  word_count AS wordCount, reading_time_ms AS readingTimeMs, created_at AS createdAt,
-  updated_at AS updatedAt, last_scroll_offset AS lastScrollOffset`;
+const COMMON_COLUMNS = {
+  id: 'id',
+  customTitle: 'custom_title',
+  autoTitle: 'auto_title',
+  wordCount: 'word_count',
+  readingTimeMs: 'reading_time_ms',
+  createdAt: 'created_at',
+  updatedAt: 'updated_at',
+  lastScrollOffset: 'last_scroll_offset',
+};
 
-export const SUMMARY_COLUMNS = `${COMMON_COLUMNS}, preview, text_direction AS textDirection`;
+const SUMMARY_COLUMNS: Record<keyof ScriptSummary, string> = {
+  ...COMMON_COLUMNS,
+  preview: 'preview',
+  textDirection: 'text_direction',
+};
+
+const SCRIPT_COLUMNS: Record<keyof StoredScript, string> = {
+  ...COMMON_COLUMNS,
+  body: 'body',
+  bodyRevision: 'body_revision',
+  language: 'language',
+};
+
+function buildSelectList(columnByField: Record<string, string>): string {
+  return Object.entries(columnByField)
+    .map(([field, column]) => `${column} AS ${field}`)
+    .join(', ');
+}
+
+function buildJsonObject(columnByField: Record<string, string>): string {
+  const pairs = Object.entries(columnByField).map(
+    ([field, column]) => `'${field}', ${column}`,
+  );
+  return `json_object(${pairs.join(', ')})`;
+}
 
 /** The key that `scripts`, `script_bodies` and `script_index` share. Parameter: script id. */
 export const ROW_ID_SUBQUERY = '(SELECT row_id FROM scripts WHERE id = ?)';
 
-export const SELECT_SUMMARIES = `SELECT ${SUMMARY_COLUMNS} FROM scripts
-  ORDER BY updated_at DESC, row_id DESC`;
+/** Unordered: SQLite's sorter would copy every object, which triples the time. */
+export const SELECT_SUMMARIES_AS_JSON = `SELECT json_group_array(${buildJsonObject(SUMMARY_COLUMNS)})
+  AS json FROM scripts`;
+
+/** Parameter: a JSON array of script ids, whose order the rows keep. */
+export const SELECT_SUMMARIES_WITH_BODIES = `SELECT ${buildSelectList(SUMMARY_COLUMNS)}, body
+  FROM (SELECT key AS position, value AS id FROM json_each(?))
+  JOIN scripts USING (id) JOIN script_bodies USING (row_id)
+  ORDER BY position`;
 
 /** Parameter: script id. */
-export const SELECT_SCRIPT = `SELECT ${COMMON_COLUMNS}, body, language,
-  body_revision AS bodyRevision
+export const SELECT_SCRIPT = `SELECT ${buildSelectList(SCRIPT_COLUMNS)}
   FROM scripts JOIN script_bodies USING (row_id) WHERE id = ?`;
 
 /** A version 4 UUID. Hermes has no `crypto`; SQLite seeds its generator from the system. */

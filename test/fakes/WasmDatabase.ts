@@ -1,14 +1,32 @@
-import type { Database as WasmConnection } from '@sqlite.org/sqlite-wasm';
+import type {
+  Database as WasmConnection,
+  PreparedStatement,
+} from '@sqlite.org/sqlite-wasm';
 import type {
   Database,
   SqlStatement,
   SqlValue,
 } from '../../src/types/database';
 
-const READ_STATEMENT = /^\s*(SELECT\b|PRAGMA \w+$)/i;
+const READ_STATEMENT = /^\s*(SELECT |WITH |PRAGMA \w+$)/i;
 
-function truncateAtNullCharacter(value: unknown): unknown {
-  return typeof value === 'string' ? value.split('\0', 1)[0] : value;
+const UTF8_BYTE_ORDER_MARK = [0xef, 0xbb, 0xbf];
+
+function readColumn(
+  statement: PreparedStatement,
+  columnIndex: number,
+): unknown {
+  const value = statement.get(columnIndex);
+  if (typeof value !== 'string') {
+    return value;
+  }
+  // sqlite-wasm drops a leading U+FEFF when it decodes text; the phone's driver keeps it.
+  const bytes = statement.getBlob(columnIndex);
+  const hasByteOrderMark = UTF8_BYTE_ORDER_MARK.every(
+    (byte, index) => bytes?.[index] === byte,
+  );
+  const [textBeforeNull] = value.split('\0', 1);
+  return hasByteOrderMark ? `\uFEFF${textBeforeNull}` : textBeforeNull;
 }
 
 /**
@@ -62,7 +80,7 @@ export class WasmDatabase implements Database {
         // Built here because under Jest the library's own objects belong to another realm.
         const row: Record<string, unknown> = {};
         columnNames.forEach((columnName, columnIndex) => {
-          row[columnName] = truncateAtNullCharacter(statement.get(columnIndex));
+          row[columnName] = readColumn(statement, columnIndex);
         });
         rows.push(row);
       }

@@ -8,7 +8,11 @@ import type {
 import type { Script } from '../../types/script';
 import { getDisplayTitle } from '../../utils/scriptText';
 import { removeTitleLine } from '../derivePreview';
-import { ROW_ID_SUBQUERY, SUMMARY_COLUMNS } from '../scriptStatements';
+import { readJsonRows } from '../readJsonRows';
+import {
+  ROW_ID_SUBQUERY,
+  SELECT_SUMMARIES_WITH_BODIES,
+} from '../scriptStatements';
 import { findHighlights } from './findHighlights';
 import { findPassage } from './findPassage';
 import { IndexTextBuilder, buildIndexText } from './IndexTextBuilder';
@@ -21,16 +25,13 @@ import type { SearchTerm } from './searchQuery';
  */
 const TITLE_WEIGHT = 1_000_000;
 
-const SELECT_MATCHES = `SELECT id FROM script_index
-  JOIN scripts ON scripts.row_id = script_index.rowid
-  WHERE script_index MATCH ?
-  ORDER BY bm25(script_index, ${TITLE_WEIGHT}, 1), updated_at DESC, row_id DESC`;
-
-/** Parameter: a JSON array of script ids, whose order the rows keep. */
-const SELECT_RESULTS = `SELECT ${SUMMARY_COLUMNS}, body
-  FROM (SELECT key AS position, value AS id FROM json_each(?))
-  JOIN scripts USING (id) JOIN script_bodies USING (row_id)
-  ORDER BY position`;
+/** MATERIALIZED, because bm25 cannot be called from an aggregate. */
+const SELECT_MATCHING_IDS_AS_JSON = `WITH matches AS MATERIALIZED (
+    SELECT rowid AS row_id, bm25(script_index, ${TITLE_WEIGHT}, 1) AS score
+    FROM script_index WHERE script_index MATCH ?
+  )
+  SELECT json_group_array(id ORDER BY score, updated_at DESC) AS json
+  FROM matches JOIN scripts USING (row_id)`;
 
 function buildExcerpt(
   summary: ScriptSummary,
@@ -70,9 +71,12 @@ export class SearchIndex {
     if (terms.length === 0) {
       return [];
     }
-    return this.database.executeQuery<SearchMatch>(SELECT_MATCHES, [
-      buildMatchExpression(terms),
-    ]);
+    const ids = await readJsonRows<string>(
+      this.database,
+      SELECT_MATCHING_IDS_AS_JSON,
+      [buildMatchExpression(terms)],
+    );
+    return ids.map(id => ({ id }));
   }
 
   async readResults(
@@ -82,7 +86,9 @@ export class SearchIndex {
     const terms = parseSearchQuery(query);
     const rows = await this.database.executeQuery<
       ScriptSummary & Pick<Script, 'body'>
-    >(SELECT_RESULTS, [JSON.stringify(matches.map(match => match.id))]);
+    >(SELECT_SUMMARIES_WITH_BODIES, [
+      JSON.stringify(matches.map(match => match.id)),
+    ]);
     return rows.map(({ body, ...summary }) => ({
       ...summary,
       excerpt: buildExcerpt(summary, body, terms),
