@@ -1,0 +1,9 @@
+<?xml version="1.0" encoding="utf-8"?>
+<ripple xmlns:android="http://schemas.android.com/apk/res/android"
+    android:color="@color/overlay_ripple">
+    <item>
+        <shape android:shape="oval">
+            <solid android:color="@color/coral" />
+        </shape>
+    </item>
+</ripple>
