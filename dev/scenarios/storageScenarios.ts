@@ -1,5 +1,3 @@
-import { migrateDatabase } from '../../src/services/migrations';
-import { ScriptRepository } from '../../src/services/ScriptRepository';
 import { createTemporaryDatabase } from '../createPreviewAdapters';
 import type { Scenario } from './Scenario';
 
@@ -35,16 +33,9 @@ export const storageScenarios: Scenario[] = [
   },
   {
     name: 'render-error',
-    description: 'A date out of range makes the library throw.',
-    async configureAdapters(adapters) {
-      adapters.database = await createTemporaryDatabase();
-      await migrateDatabase(adapters.database);
-      const scripts = new ScriptRepository(adapters.database);
-      const script = await scripts.createScript('Invalid date');
-      await scripts.restoreScript({
-        ...script,
-        updatedAt: Number.MAX_SAFE_INTEGER,
-      });
+    description: 'A row with no columns makes the library throw.',
+    configureAfterStartup({ database }) {
+      database.executeQuery = async <Row>() => [{} as Row];
     },
   },
 ];

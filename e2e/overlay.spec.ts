@@ -1,0 +1,65 @@
+import { expect, type Page } from '@playwright/test';
+import { generateProse } from '../test/generateProse';
+import { test } from './fixtures';
+
+async function readLineIndex(page: Page) {
+  return Number(
+    await page.getByLabel('Reading line').getAttribute('aria-valuenow'),
+  );
+}
+
+async function readWindowState(page: Page) {
+  const prompter = page.getByLabel('Floating prompter');
+  return {
+    frame: await prompter.boundingBox(),
+    stepperValues: await prompter.locator('[aria-live]').allTextContents(),
+    lineIndex: await readLineIndex(page),
+  };
+}
+
+test.beforeEach(async ({ app }) => {
+  await app.launchApp();
+  await app.tapButtons('New script');
+  await app.fillField('Script text', generateProse(1000, 1));
+  await app.openPrompter();
+});
+
+test('after a reload the prompter reopens with its frame, settings and position', async ({
+  app,
+  page,
+}) => {
+  await app.tapButtons('Play', 'Prompter text');
+  await app.dragElement(app.getButton('Move prompter'), 0, 120);
+  await app.dragElement(app.getButton('Resize prompter'), -30, 60);
+  await app.tapButtons(
+    'Increase scroll speed',
+    'Increase text size',
+    'Increase line spacing',
+  );
+  await expect.poll(() => readLineIndex(page)).toBeGreaterThan(3);
+  await app.tapButtons('Pause');
+  const lineIndex = await readLineIndex(page);
+  await app.tapButtons('Close');
+
+  await page.reload();
+  await app.tapButtons('Prompter');
+
+  await expect
+    .poll(() => readWindowState(page))
+    .toEqual({
+      frame: { x: 12, y: 132, width: 336, height: 440 },
+      stepperValues: ['30Text size', '1.5Spacing', '90%Opacity', '1.05lines/s'],
+      lineIndex,
+    });
+});
+
+test('an edit appears in the open prompter', async ({ app, page }) => {
+  await app.tapButtons('Back to Glidecue');
+
+  await app.fillField('Script text', 'A new opening line');
+  await app.tapButtons('Show prompter');
+
+  await expect(page.getByLabel('Floating prompter')).toContainText(
+    'A new opening line',
+  );
+});
