@@ -22,7 +22,7 @@ export const lightPalette = {
   onPrimary: brandColors.black,
   /** Icon tiles, banners and search matches. */
   primaryContainer: '#FFEBEA',
-  onPrimaryContainer: '#C5352A',
+  onPrimaryContainer: '#C33429',
   scrim: 'rgba(0, 0, 0, 0.48)',
 };
 
