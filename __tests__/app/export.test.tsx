@@ -76,6 +76,18 @@ describe('Export .wav', () => {
     expect(screen.getByRole('button', { name: 'Export .wav' })).toBeEnabled();
   });
 
+  it('is offered again when the script is reopened', async () => {
+    await openSheet('Speak');
+    await pressButton('Export .wav');
+
+    await pressButton('Close');
+    await pressButton('Back');
+    await pressButton(/^Welcome everyone/);
+    await pressButton('Speak');
+
+    expect(screen.getByRole('button', { name: 'Export .wav' })).toBeEnabled();
+  });
+
   it('leaves no file after Cancel', async () => {
     const { fileStorage, finishSynthesis } = await startPendingExport();
 

@@ -1,7 +1,7 @@
 import Download from 'lucide-react-native/icons/download';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../constants/layout';
 import { useServices } from '../../hooks/useServices';
 import { useStore } from '../../hooks/useStore';
@@ -18,6 +18,9 @@ interface Props {
   children: ReactNode;
 }
 
+/** In dp at font scale 1. The buttons stack when two do not fit. */
+const MIN_BUTTON_WIDTH = 132;
+
 /** The Speak sheet's bottom row. Progress and the result replace its buttons at the same height. */
 export default function WavExportActions({
   request,
@@ -26,8 +29,12 @@ export default function WavExportActions({
 }: Props) {
   const { wavExporter } = useServices();
   const state = useStore(wavExporter);
+  const { fontScale } = useWindowDimensions();
   const isCurrentScript =
     state.status !== 'idle' && state.scriptId === request?.scriptId;
+
+  // A result that has been seen does not hide the buttons when the sheet reopens.
+  useEffect(() => () => wavExporter.dismissResult(), [wavExporter]);
 
   function startExport(): void {
     if (request) {
@@ -56,10 +63,11 @@ export default function WavExportActions({
     );
   }
   const hasFailed = state.status === 'failed' && isCurrentScript;
+  const cellStyle = [styles.cell, { flexBasis: MIN_BUTTON_WIDTH * fontScale }];
   return (
     <View style={styles.row}>
-      <View style={styles.cell}>{children}</View>
-      <View style={styles.cell}>
+      <View style={cellStyle}>{children}</View>
+      <View style={cellStyle}>
         <Button
           variant="secondary"
           icon={hasFailed ? RotateCw : Download}
@@ -74,7 +82,7 @@ export default function WavExportActions({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  cell: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  cell: { flexGrow: 1, flexShrink: 1 },
   exportButton: { paddingHorizontal: spacing.sm },
 });

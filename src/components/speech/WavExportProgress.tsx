@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../constants/layout';
 import { AppText, Button, EntranceView, ProgressBar } from '../ui';
 
@@ -8,12 +8,18 @@ interface Props {
   onCancel: () => void;
 }
 
-/** Cancel is on the left, so that a double tap on the export button cannot press it. */
+/** In dp at font scale 1. The bar moves below Cancel when it does not fit. */
+const MIN_PROGRESS_WIDTH = 160;
+
+/** Cancel comes first, so that a double tap on the export button cannot press it. */
 export default function WavExportProgress({ label, percent, onCancel }: Props) {
+  const { fontScale } = useWindowDimensions();
   return (
     <EntranceView style={styles.row}>
       <Button variant="secondary" label="Cancel" onPress={onCancel} />
-      <View style={styles.progress}>
+      <View
+        style={[styles.progress, { flexBasis: MIN_PROGRESS_WIDTH * fontScale }]}
+      >
         <View style={styles.labels}>
           <AppText variant="label" numberOfLines={1} style={styles.label}>
             {label}
@@ -32,8 +38,14 @@ export default function WavExportProgress({ label, percent, onCancel }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  progress: { flex: 1, gap: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.lg,
+    rowGap: spacing.md,
+  },
+  progress: { flexGrow: 1, flexShrink: 1, gap: spacing.sm },
   labels: { flexDirection: 'row', gap: spacing.sm },
   label: { flex: 1 },
 });

@@ -18,17 +18,17 @@ export default function WavExportResult({ fileName, onDismiss }: Props) {
     >
       <CircleCheck size={sizes.icon} color={colors.onPrimaryContainer} />
       <View accessible style={styles.text}>
+        <AppText variant="caption" weight="semibold">
+          Saved to Downloads
+        </AppText>
         <AppText
           variant="caption"
-          weight="semibold"
+          color="onSurfaceVariant"
           direction="ltr"
           numberOfLines={1}
           ellipsizeMode="middle"
         >
           {fileName}
-        </AppText>
-        <AppText variant="caption" color="onSurfaceVariant">
-          Saved to Downloads
         </AppText>
       </View>
       <IconButton
@@ -47,8 +47,8 @@ const styles = StyleSheet.create({
     minHeight: sizes.button,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: spacing.lg,
+    paddingLeft: spacing.md,
     borderRadius: radii.card,
   },
-  text: { flex: 1, paddingLeft: spacing.md, paddingVertical: spacing.xs },
+  text: { flex: 1, paddingLeft: spacing.sm, paddingVertical: spacing.xs },
 });
