@@ -130,16 +130,35 @@ describe('irregular engine output', () => {
     );
   });
 
-  it('skips a chunk that is empty twice', async () => {
-    expect(
-      await exportOutputs(2, [EMPTY_FILE, EMPTY_FILE, buildFile(2)]),
-    ).toEqual(buildFile(2));
+  it('skips a silent chunk that has no words', async () => {
+    const request = createExportRequest();
+    fixture.audioExporter.queuedOutputs = [
+      buildFile(1),
+      EMPTY_FILE,
+      EMPTY_FILE,
+    ];
+    await fixture.wavExporter.exportWav({
+      ...request,
+      body: request.body + '♪'.repeat(500),
+    });
+    expect(fixture.audioExporter.requests).toHaveLength(3);
+    expect(fixture.fileStorage.publishedFiles.get(EXPECTED_URI)).toEqual(
+      buildFile(1),
+    );
   });
 
-  it('fails when every chunk is empty', async () => {
-    await exportOutputs(1, [EMPTY_FILE, EMPTY_FILE]);
+  it('fails instead of omitting words that stay silent', async () => {
+    await exportOutputs(2, [buildFile(1), EMPTY_FILE, EMPTY_FILE]);
     expect(fixture.getToastText()).toMatch(/made no sound/);
     expect(fixture.listAllPaths()).toEqual([]);
+  });
+
+  it('fails for a script with nothing to speak', async () => {
+    await fixture.wavExporter.exportWav({
+      ...createExportRequest(),
+      body: '* * *',
+    });
+    expect(fixture.getToastText()).toMatch(/made no sound/);
   });
 
   it('fails when a chunk is not a WAV file', async () => {

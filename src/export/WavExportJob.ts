@@ -7,7 +7,8 @@ import type {
 } from '../types/export';
 import type { Listener } from '../types/subscription';
 import type { RuntimePermissions } from '../types/system';
-import { estimateReadingSeconds } from '../utils/scriptText';
+import { countWords, estimateReadingSeconds } from '../utils/scriptText';
+import { checkProjectedSize } from './checkProjectedSize';
 import { ExportError } from './ExportError';
 import { buildAudioBaseName } from './fileNames';
 import {
@@ -22,7 +23,7 @@ import {
 } from './joinWavSegments';
 import { packSentences } from './packSentences';
 import { readWavSegment, type WavSegment } from './readWavSegment';
-import { isSameFormat, MAX_DATA_LENGTH } from './wavFormat';
+import { isSameFormat } from './wavFormat';
 
 export interface WavExportAdapters {
   audioExporter: AudioExporter;
@@ -131,7 +132,11 @@ export class WavExportJob {
       await this.appendSegment(segments, text, path, reportProgress);
       reportProgress(1);
       completedLength += text.length;
-      await this.checkProjectedSize(segments, completedLength / totalLength);
+      await checkProjectedSize(
+        this.adapters.fileStorage,
+        sumDataLengths(segments),
+        completedLength / totalLength,
+      );
     }
     return segments;
   }
@@ -152,6 +157,10 @@ export class WavExportJob {
       segment = await this.synthesizeChunk(text, path);
     }
     if (!segment) {
+      // Symbols alone may be silent, but skipping words would leave a gap in the recording.
+      if (countWords(text) > 0) {
+        throw new ExportError('empty_audio', `No samples in path=${path}.`);
+      }
       return;
     }
     // Two results against one: the first segment is the likelier outlier.
@@ -182,30 +191,6 @@ export class WavExportJob {
     );
     const segment = await readWavSegment(fileStorage, path);
     return segment && { ...segment, text };
-  }
-
-  /** Fails an export that cannot fit after its first chunk, instead of after filling the phone. */
-  private async checkProjectedSize(
-    segments: WavSegment[],
-    completedFraction: number,
-  ): Promise<void> {
-    const writtenLength = sumDataLengths(segments);
-    const projectedLength = Math.round(writtenLength / completedFraction);
-    if (projectedLength > MAX_DATA_LENGTH) {
-      throw new ExportError(
-        'size_limit_exceeded',
-        `projectedLength=${projectedLength} exceeds ${MAX_DATA_LENGTH} bytes.`,
-      );
-    }
-    // The audio exists twice while it is copied from the cache to Downloads.
-    const requiredByteCount = 2 * projectedLength - writtenLength;
-    const freeByteCount = await this.adapters.fileStorage.getFreeByteCount();
-    if (requiredByteCount > freeByteCount) {
-      throw new ExportError(
-        'storage_full',
-        `requiredByteCount=${requiredByteCount} exceeds freeByteCount=${freeByteCount}.`,
-      );
-    }
   }
 
   private throwIfCancelled(): void {

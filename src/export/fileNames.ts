@@ -1,5 +1,5 @@
 import { padTwoDigits } from '../utils/formatting';
-import { isBlankText } from '../utils/scriptText';
+import { cleanTitle, isBlankText } from '../utils/scriptText';
 import { truncateText } from '../utils/truncateText';
 import {
   createRunPattern,
@@ -17,19 +17,13 @@ const DEFAULT_BASE_NAME = 'Untitled';
 // eslint-disable-next-line no-control-regex
 const ILLEGAL_CHARACTER_PATTERN = /[\x00-\x1F\x7F-\x9F"*/:<>?\\|\uD800-\uDFFF]/;
 
-/** Joiners, variation selectors and tags are invisible, but shape the character before them. */
-const SHAPING_CHARACTER_PATTERN =
-  /\u200C|\u200D|[\uFE00-\uFE0F]|[\u{E0020}-\u{E007F}]/gu;
-
-const INVISIBLE_RUN_PATTERN = createRunPattern(INVISIBLE_CHARACTER_PATTERN);
-const WHITESPACE_RUN_PATTERN = createRunPattern(WHITESPACE_PATTERN);
-
 /** A leading dot hides a file, and a trailing one doubles the dot of the extension. */
 const PADDING_RUN_PATTERN = createRunPattern(
-  /[. ]/,
+  /\./,
+  WHITESPACE_PATTERN,
   INVISIBLE_CHARACTER_PATTERN,
 );
-const TRAILING_PADDING_PATTERN = /[. ]+$/;
+const TRAILING_PADDING_PATTERN = /[.\s]+$/;
 
 function replaceIllegalCharacter(character: string): string {
   const isSurrogatePair = character.length === 2;
@@ -65,17 +59,13 @@ function truncateToUtf8Length(text: string, maxByteCount: number): string {
 /** Returns a visible, valid file name for `title`, without an extension. */
 export function sanitizeFileName(title: string): string {
   const singleLine = title.split(LINE_BREAK_PATTERN).join('_');
-  const cleanTitle = Array.from(singleLine, replaceIllegalCharacter)
-    .join('')
-    .replace(
-      INVISIBLE_RUN_PATTERN,
-      run => run.match(SHAPING_CHARACTER_PATTERN)?.join('') ?? '',
-    )
-    .replace(WHITESPACE_RUN_PATTERN, ' ')
-    .replace(PADDING_RUN_PATTERN, (run, index) => (index === 0 ? '' : run))
-    .normalize('NFC');
+  const legalTitle = Array.from(singleLine, replaceIllegalCharacter).join('');
+  const visibleTitle = cleanTitle(legalTitle).replace(
+    PADDING_RUN_PATTERN,
+    (run, index) => (index === 0 ? '' : run),
+  );
   const baseName = truncateToUtf8Length(
-    cleanTitle,
+    visibleTitle,
     MAX_BASE_NAME_BYTES,
   ).replace(TRAILING_PADDING_PATTERN, '');
   return isBlankText(baseName) ? DEFAULT_BASE_NAME : baseName;

@@ -9,7 +9,8 @@ const MESSAGES: Record<ExportErrorCode, string> = {
   synthesis_failed: 'The speech engine stopped before the end. Try again.',
   invalid_audio:
     'This voice made audio that can’t be saved. Try another voice.',
-  empty_audio: 'This voice made no sound for the script. Try another voice.',
+  empty_audio:
+    'This voice made no sound for some of the text. Try another voice.',
   format_mismatch:
     'This voice changed its sound quality partway. Try again or choose another voice.',
   size_limit_exceeded:

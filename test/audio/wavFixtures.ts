@@ -13,7 +13,7 @@ function encodeAscii(text: string): Uint8Array {
   return Uint8Array.from(text, character => character.charCodeAt(0));
 }
 
-export function encodeLittleEndian(value: number, length: number): Uint8Array {
+function encodeLittleEndian(value: number, length: number): Uint8Array {
   return Uint8Array.from(
     { length },
     (_, index) => Math.floor(value / 256 ** index) % 256,

@@ -8,22 +8,20 @@ import type { Listener } from '../../src/types/subscription';
 import { SPEECH_FORMAT, buildWavFile } from '../audio/wavFixtures';
 import type { FakeFileStorage } from './FakeFileStorage';
 
-export const SAMPLES_PER_CHARACTER = 16;
+const SAMPLES_PER_CHARACTER = 16;
 
 const ENGINE_INPUT_LIMIT = 4000;
 const PROGRESS_INTERVAL_MS = 250;
 /** Progress events report the size of real speech, not that of the short tone. */
 const SPEECH_BYTES_PER_CHARACTER = 3200;
 
-function buildTone(sampleCount: number, sampleRate: number): Uint8Array {
+function buildTone(sampleCount: number): Uint8Array {
   const samples = Int16Array.from(
     { length: sampleCount },
-    (_, index) => 8000 * Math.sin((2 * Math.PI * 440 * index) / sampleRate),
+    (_, index) =>
+      8000 * Math.sin((2 * Math.PI * 440 * index) / SPEECH_FORMAT.sampleRate),
   );
-  return buildWavFile(new Uint8Array(samples.buffer), {
-    ...SPEECH_FORMAT,
-    sampleRate,
-  });
+  return buildWavFile(new Uint8Array(samples.buffer));
 }
 
 /** Writes a short PCM tone whose length is proportional to the text. */
@@ -84,10 +82,7 @@ export class FakeAudioExporter implements AudioExporter {
     this.fileStorage.writeFile(
       outputPath,
       this.queuedOutputs.shift() ??
-        buildTone(
-          text.length * SAMPLES_PER_CHARACTER,
-          SPEECH_FORMAT.sampleRate,
-        ),
+        buildTone(text.length * SAMPLES_PER_CHARACTER),
     );
   }
 
