@@ -1,4 +1,10 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
+import { SEARCH_PAGE_SIZE } from '../../src/services/search/SearchSession';
 import { createFakeAdapters } from '../../test/createFakeAdapters';
 import { getCard, getCardTitles } from '../../test/libraryQueries';
 import {
@@ -158,6 +164,21 @@ describe('searching', () => {
 
     expect(getCardTitles()).toEqual(['Toast', 'Lesson', 'Board']);
   });
+});
+
+test('search results continue past the first page', async () => {
+  const bodies = Array.from(
+    { length: SEARCH_PAGE_SIZE + 1 },
+    (_, index) => `Take ${index}`,
+  );
+  await renderApp({ bodies });
+
+  await enterText('Search scripts', 'take');
+
+  await waitFor(() => expect(getCardTitles()).toHaveLength(bodies.length));
+  expect(
+    screen.getByText(`${bodies.length} matches · best first`),
+  ).toBeOnTheScreen();
 });
 
 describe('a read failure', () => {

@@ -9,12 +9,12 @@ test.each(['\n', '\r\n', '\r', '\u2028', '\n \u200B\n'])(
   separator => {
     const body = ['\uFEFFTitle', 'One', 'Two', 'Three'].join(separator);
 
-    expect(derivePreview(body, 'Title')).toBe('One\nTwo');
+    expect(derivePreview(body, 'Title')).toBe('One Two');
   },
 );
 
 test('keeps the first line under a custom title', () => {
-  expect(derivePreview('One\nTwo\nThree', 'Keynote')).toBe('One\nTwo');
+  expect(derivePreview('One\nTwo\nThree', 'Keynote')).toBe('One Two');
 });
 
 test('keeps a first line that the title cuts short', () => {

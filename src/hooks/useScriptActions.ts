@@ -9,9 +9,7 @@ interface ScriptActions {
   deleteScript(scriptId: string): Promise<void>;
 }
 
-export function useScriptActions(
-  onOpenScript: (scriptId: string) => void,
-): ScriptActions {
+export function useScriptActions(): ScriptActions {
   const { scripts, toasts } = useServices();
 
   return useMemo(() => {
@@ -45,11 +43,8 @@ export function useScriptActions(
 
       duplicateScript: scriptId =>
         runAction('duplicate', async () => {
-          const copy = await scripts.duplicateScript(scriptId);
-          toasts.showToast('Script duplicated', {
-            label: 'Open',
-            onPress: () => onOpenScript(copy.id),
-          });
+          await scripts.duplicateScript(scriptId);
+          toasts.showToast('Script duplicated');
         }),
 
       deleteScript: scriptId =>
@@ -61,5 +56,5 @@ export function useScriptActions(
           }
         }),
     };
-  }, [onOpenScript, scripts, toasts]);
+  }, [scripts, toasts]);
 }

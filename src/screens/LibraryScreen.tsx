@@ -45,7 +45,7 @@ export default function LibraryScreen({
   const [visibleSheet, setVisibleSheet] = useState<SheetName | null>(null);
   const list = useScriptList(isFocused);
   const search = useScriptSearch(query.trim(), list.summaries);
-  const actions = useScriptActions(onOpenScript);
+  const actions = useScriptActions();
 
   const sortedScripts = useMemo(
     () => sortScripts(list.summaries ?? [], sortOrder),

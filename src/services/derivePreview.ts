@@ -24,12 +24,12 @@ export function removeTitleLine(body: string, title: string): string {
   return isShownInFull ? remainder : body;
 }
 
-/** Returns the first two non-blank lines of `body` that `title` does not already show. */
+/** Joins the first two non-blank lines of `body` that `title` does not already show. */
 export function derivePreview(body: string, title: string): string {
   const first = splitFirstLine(removeTitleLine(body, title));
   const second = splitFirstLine(first.remainder);
   return truncateText(
-    `${first.line}\n${second.line}`,
+    `${first.line} ${second.line}`,
     MAX_PREVIEW_LENGTH,
   ).trimEnd();
 }

@@ -19,7 +19,7 @@ function renderContent({ hasFailed, query, onRetry }: Props) {
       <ListPlaceholder
         icon={TriangleAlert}
         title="Couldn’t load your scripts"
-        message="Nothing has been deleted. Try again in a moment."
+        message="Nothing has been deleted from your phone. Wait a moment, then try again."
       >
         <Button
           label="Retry"

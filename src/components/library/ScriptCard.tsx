@@ -34,12 +34,7 @@ function formatDetails(script: LibraryItem): string {
     formatCount(script.wordCount, 'word'),
     formatDuration(script.readingTimeMs / 1000),
     formatUpdatedDate(new Date(script.updatedAt), new Date()),
-  ].join(' · ');
-}
-
-/** `AppText` sets the direction of its first paragraph only. */
-function formatPreview({ preview, textDirection }: LibraryItem): string {
-  return textDirection === 'rtl' ? preview.replace('\n', '\n\u200F') : preview;
+  ].join('\u00A0· ');
 }
 
 export default function ScriptCard({ script, isResumable, onCommand }: Props) {
@@ -90,7 +85,7 @@ export default function ScriptCard({ script, isResumable, onCommand }: Props) {
             {excerpt ? (
               <HighlightedSpans {...excerpt.passage} />
             ) : (
-              formatPreview(script)
+              script.preview
             )}
           </AppText>
         )}
