@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { remapCharacterIndex } from '../../src/utils/remapCharacterIndex';
+import { generateProse } from '../../test/generateProse';
 
 /** Remaps the index marked by "|" in `markedBody` and marks the result in `nextBody`. */
 function remapMarker(markedBody, nextBody) {
@@ -19,7 +20,7 @@ function createSentences(label, count) {
 }
 
 describe('remapCharacterIndex', () => {
-  it.each([
+  test.each([
     ['no change', 'One. |Two.', 'One. |Two.'],
     ['an insertion above', 'One. |Two.', 'Zero. One. |Two.'],
     ['an insertion below', 'One. |Two.', 'One. |Two. Three.'],
@@ -94,25 +95,25 @@ describe('remapCharacterIndex', () => {
     expect(remapMarker(markedBody, expected.replace('|', ''))).toBe(expected);
   });
 
-  it('keeps index 0 at the top', () => {
+  test('keeps index 0 at the top', () => {
     expect(remapMarker('|One.', 'Zero. One.')).toBe('|Zero. One.');
   });
 
-  it('keeps a finished script finished', () => {
+  test('keeps a finished script finished', () => {
     expect(remapMarker('One.|', 'One. Two.')).toBe('One. Two.|');
   });
 
-  it('moves to the following sentence when the sentence is deleted', () => {
+  test('moves to the following sentence when the sentence is deleted', () => {
     expect(remapMarker('One. T|wo. Three.', 'Zero. One. Three.')).toBe(
       'Zero. One. |Three.',
     );
   });
 
-  it('does not finish a script whose last sentence is deleted', () => {
+  test('does not finish a script whose last sentence is deleted', () => {
     expect(remapMarker('One. Two. |Three.', 'One. Two.')).toBe('One. |Two.');
   });
 
-  it('returns to the top when the whole text is replaced', () => {
+  test('returns to the top when the whole text is replaced', () => {
     expect(
       remapMarker(
         'Welcome all. Today |we launch the app.',
@@ -121,14 +122,43 @@ describe('remapCharacterIndex', () => {
     ).toBe('|Good evening. Here is the news.');
   });
 
-  it('finds the same repetition in 400,000 characters of one sentence', () => {
+  test('finds the same repetition in 400,000 characters of one sentence', () => {
     const body = 'Yes.\n'.repeat(79_990);
     expect(remapCharacterIndex(body, `Ready?\n${body}Go.`, 200_000)).toBe(
       200_007,
     );
   });
 
-  it('follows a refrain through any insertions and deletions of other verses', () => {
+  test('follows a word through an edit beside it and any two insertions elsewhere', () => {
+    const words = generateProse(2000, 1).split(' ');
+    const wordIndex = fc.integer({ min: 1, max: words.length - 2 });
+    fc.assert(
+      fc.property(
+        fc.uniqueArray(wordIndex, { minLength: 3, maxLength: 3 }),
+        ([targetIndex, ...insertionIndexes]) => {
+          const markedWords = words.with(
+            targetIndex,
+            '\nToday we finally |launch the product.\n',
+          );
+          const expected = markedWords
+            .map((word, index) =>
+              insertionIndexes.includes(index)
+                ? `${generateProse(50, index)} ${word}`
+                : word,
+            )
+            .join(' ')
+            .replace('|launch the', '|launch our new');
+
+          expect(
+            remapMarker(markedWords.join(' '), expected.replace('|', '')),
+          ).toBe(expected);
+        },
+      ),
+      { seed: 1 },
+    );
+  });
+
+  test('follows a refrain through any insertions and deletions of other verses', () => {
     const verseEdit = fc.constantFrom(
       'keep',
       'keep',
@@ -172,7 +202,7 @@ describe('remapCharacterIndex', () => {
     );
   });
 
-  it('returns an index inside the next body for any two texts', () => {
+  test('returns an index inside the next body for any two texts', () => {
     const text = fc.string({
       unit: fc.constantFrom('a', 'b', ' ', '.', '\n', '字', '🎉'),
       size: 'medium',

@@ -1,49 +1,21 @@
 import { alignToken } from './alignToken';
-
-interface TokenizedText {
-  /** Trimmed, so that a change of spacing or line endings changes no token. */
-  tokens: string[];
-  /** The start index of each token, followed by the text length. */
-  boundaries: number[];
-}
-
-// Each pattern partitions a text. The diff needs boundaries that are cheap and the same
-// in both versions, not linguistically exact, so "Dr." may end a sentence here.
-const SENTENCE_PATTERN =
-  /(?=[^])[^.!?…。！？؟۔।\n\v\f\r\u0085\u2028\u2029]*[.!?…。！？؟۔।\u0085]*["'”’»」)]*\s*/g;
-/** A word, one punctuation mark, or one Han or kana character. */
-const WORD_PATTERN = /(?:[^\s.,!?\u3000-\u9FFF]+|[^])\s*/g;
+import { findTextChange } from './findTextChange';
+import {
+  getCharacterIndex,
+  getReplacementIndex,
+  locateToken,
+  SENTENCE_PATTERN,
+  tokenizeText,
+  WORD_PATTERN,
+} from './tokenizeText';
 
 const EXCERPT_LENGTH = 48;
 
+/** Unchanged characters that the diff reads on each side of the edits and the index. */
+const CONTEXT_LENGTH = 1000;
+
 /** Fraction of its characters that an edited sentence keeps to count as the same one. */
 const MIN_RETAINED_FRACTION = 0.5;
-
-function tokenizeText(text: string, pattern: RegExp): TokenizedText {
-  const boundaries = [0];
-  const tokens = (text.match(pattern) ?? []).map((match, index) => {
-    boundaries.push(boundaries[index] + match.length);
-    return match.trim();
-  });
-  return { tokens, boundaries };
-}
-
-function locateToken(
-  { boundaries }: TokenizedText,
-  characterIndex: number,
-): { tokenIndex: number; offset: number } {
-  const tokenIndex =
-    boundaries.findIndex(boundary => boundary > characterIndex) - 1;
-  return { tokenIndex, offset: characterIndex - boundaries[tokenIndex] };
-}
-
-function getCharacterIndex(
-  { boundaries }: TokenizedText,
-  tokenIndex: number,
-  offset: number,
-): number {
-  return Math.min(boundaries[tokenIndex] + offset, boundaries[tokenIndex + 1]);
-}
 
 /** Returns -1 unless `excerpt` occurs exactly once. */
 function findOnlyOccurrence(text: string, excerpt: string): number {
@@ -97,14 +69,6 @@ function remapByWord(
     : getReplacementIndex(next, startIndex);
 }
 
-/** After a deletion at the end, returns the last token: the end itself means "finished". */
-function getReplacementIndex(
-  { tokens, boundaries }: TokenizedText,
-  tokenIndex: number,
-): number {
-  return boundaries[Math.min(tokenIndex, tokens.length - 1)];
-}
-
 function remapBySentence(
   previousBody: string,
   nextBody: string,
@@ -129,6 +93,30 @@ function remapBySentence(
   }
   const nextOffset = remapByWord(sentence, candidates[editedIndex], offset);
   return getCharacterIndex(next, startIndex + editedIndex, nextOffset);
+}
+
+function remapInChangedRange(
+  previousBody: string,
+  nextBody: string,
+  characterIndex: number,
+): number {
+  const { prefixLength, suffixLength } = findTextChange(previousBody, nextBody);
+  const remainingLength = previousBody.length - characterIndex;
+  const startIndex = Math.max(
+    0,
+    Math.min(prefixLength, characterIndex) - CONTEXT_LENGTH,
+  );
+  const omittedSuffixLength = Math.max(
+    0,
+    Math.min(suffixLength, remainingLength) - CONTEXT_LENGTH,
+  );
+  const [previousText, nextText] = [previousBody, nextBody].map(body =>
+    body.slice(startIndex, body.length - omittedSuffixLength),
+  );
+  return (
+    startIndex +
+    remapBySentence(previousText, nextText, characterIndex - startIndex)
+  );
 }
 
 /**
@@ -159,6 +147,6 @@ export function remapCharacterIndex(
     ? findOnlyOccurrence(nextBody, excerpt)
     : -1;
   return excerptIndex === -1
-    ? remapBySentence(previousBody, nextBody, characterIndex)
+    ? remapInChangedRange(previousBody, nextBody, characterIndex)
     : excerptIndex;
 }
