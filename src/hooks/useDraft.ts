@@ -8,11 +8,11 @@ export function useDraft(scriptId: string | null): ScriptDraft {
   const [draft] = useState(() => drafts.openDraft(scriptId));
 
   useEffect(() => {
-    draft.loadScript();
+    drafts.loadDraft(draft);
     return () => {
       draft.flushChanges();
     };
-  }, [draft]);
+  }, [drafts, draft]);
 
   return draft;
 }

@@ -35,7 +35,7 @@ export default function EditorScreen({
   onBack,
   onOpenPrompter,
 }: Props) {
-  const { toasts } = useServices();
+  const { drafts, toasts } = useServices();
   const draft = useDraft(scriptId);
   const state = useStore(draft);
   const leaveGuard = useLeaveGuard(draft);
@@ -99,7 +99,7 @@ export default function EditorScreen({
       {(loadStatus === 'missing' || loadStatus === 'failed') && (
         <LoadFailure
           status={loadStatus}
-          onRetry={() => draft.loadScript()}
+          onRetry={() => drafts.loadDraft(draft)}
           onBack={onBack}
         />
       )}

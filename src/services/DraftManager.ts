@@ -1,6 +1,4 @@
 import type { Script } from '../types/script';
-import type { Unsubscribe } from '../types/subscription';
-import type { DraftState } from './draftState';
 import type { PreferencesRepository } from './PreferencesRepository';
 import { type DraftDependencies, ScriptDraft } from './ScriptDraft';
 
@@ -13,25 +11,38 @@ interface Dependencies extends DraftDependencies {
  * unmount in between, when Android destroys the Activity or a render throws.
  */
 export class DraftManager {
-  private readonly openDrafts = new Map<ScriptDraft, Unsubscribe>();
+  private readonly openDrafts = new Set<ScriptDraft>();
 
   constructor(private readonly dependencies: Dependencies) {
     // Timers stop in the background. On return, the user may have freed up storage.
     dependencies.lifecycle.subscribe(() => this.flushDrafts());
   }
 
-  /** Returns the open draft of `scriptId`, or opens one. Null selects a new script. No I/O. */
+  /**
+   * Resumes the draft of `scriptId` if it holds unsaved edits, or else starts one.
+   * Null selects a new script. Does no I/O, so it can run during a render.
+   */
   openDraft(scriptId: string | null): ScriptDraft {
     const existingDraft = this.findDraft(scriptId);
-    if (existingDraft) {
+    if (existingDraft?.hasUnsavedEdits()) {
       return existingDraft;
     }
-    const draft = new ScriptDraft(scriptId, this.dependencies);
-    this.openDrafts.set(
-      draft,
-      draft.subscribe(state => this.trackOpenScript(state)),
+    if (existingDraft) {
+      this.openDrafts.delete(existingDraft);
+    }
+    const draft: ScriptDraft = new ScriptDraft(
+      scriptId,
+      this.dependencies,
+      () => this.recordOpenScript(draft),
     );
+    this.openDrafts.add(draft);
     return draft;
+  }
+
+  /** Reads the draft's script and records it as `lastOpenedScriptId`. Never rejects. */
+  async loadDraft(draft: ScriptDraft): Promise<void> {
+    await draft.loadScript();
+    this.recordOpenScript(draft);
   }
 
   /** True when a new script has text but no row, so `lastOpenedScriptId` cannot name it. */
@@ -41,9 +52,7 @@ export class DraftManager {
 
   /** Never rejects. */
   async flushDrafts(): Promise<void> {
-    await Promise.all(
-      [...this.openDrafts.keys()].map(draft => draft.flushChanges()),
-    );
+    await Promise.all([...this.openDrafts].map(draft => draft.flushChanges()));
   }
 
   /**
@@ -56,10 +65,12 @@ export class DraftManager {
     if (!isSaved && !isBlank) {
       return false;
     }
+    const preferencesWrite = this.releaseDraft(draft);
     if (isBlank && loadStatus === 'ready' && scriptId !== null) {
+      // In this order, `lastOpenedScriptId` never names a deleted script.
+      await preferencesWrite;
       await this.deleteEmptiedScript(scriptId);
     }
-    this.releaseDraft(draft);
     return true;
   }
 
@@ -70,25 +81,29 @@ export class DraftManager {
   }
 
   private findDraft(scriptId: string | null): ScriptDraft | undefined {
-    return [...this.openDrafts.keys()].find(
+    return [...this.openDrafts].find(
       draft => draft.getState().scriptId === scriptId,
     );
   }
 
-  private releaseDraft(draft: ScriptDraft): void {
-    this.openDrafts.get(draft)?.();
+  private releaseDraft(draft: ScriptDraft): Promise<void> {
     this.openDrafts.delete(draft);
-    this.setLastOpenedScriptId(null);
+    return this.setLastOpenedScriptId(null);
   }
 
-  private trackOpenScript({ scriptId, loadStatus }: DraftState): void {
-    this.setLastOpenedScriptId(loadStatus === 'missing' ? null : scriptId);
+  private recordOpenScript(draft: ScriptDraft): void {
+    const { scriptId, loadStatus } = draft.getState();
+    if (this.openDrafts.has(draft)) {
+      this.setLastOpenedScriptId(loadStatus === 'ready' ? scriptId : null);
+    }
   }
 
-  private setLastOpenedScriptId(lastOpenedScriptId: string | null): void {
+  private async setLastOpenedScriptId(
+    lastOpenedScriptId: string | null,
+  ): Promise<void> {
     const { preferences } = this.dependencies;
     if (preferences.getState().app.lastOpenedScriptId !== lastOpenedScriptId) {
-      preferences.updateAppPreferences({ lastOpenedScriptId });
+      await preferences.updateAppPreferences({ lastOpenedScriptId });
     }
   }
 

@@ -28,6 +28,7 @@ export class ScriptDraft extends Store<DraftState> {
   constructor(
     scriptId: string | null,
     private readonly dependencies: DraftDependencies,
+    private readonly onScriptCreated: () => void,
   ) {
     super(createDraftState(scriptId));
   }
@@ -66,6 +67,14 @@ export class ScriptDraft extends Store<DraftState> {
 
   setLanguage(language: string | null): void {
     this.applyEdit({ ...this.getState(), language });
+  }
+
+  /** True also for an emptied body, although that is never written. */
+  hasUnsavedEdits(): boolean {
+    return (
+      this.getState().body !== this.savedContent.body ||
+      this.hasPendingChanges()
+    );
   }
 
   /** Saves now, including edits made meanwhile. Resolves to false when a write fails. */
@@ -131,6 +140,9 @@ export class ScriptDraft extends Store<DraftState> {
     }
     const saveStatus = this.hasPendingChanges() ? 'saving' : 'saved';
     this.setState({ ...this.getState(), scriptId, saveStatus });
+    if (scriptId !== state.scriptId) {
+      this.onScriptCreated();
+    }
     return true;
   }
 
@@ -157,7 +169,7 @@ export class ScriptDraft extends Store<DraftState> {
     if (this.getState().saveStatus !== 'failed') {
       this.setState({ ...this.getState(), saveStatus: 'failed' });
       this.dependencies.toasts.showToast(
-        'Couldn’t save. Your text is still here. Free up some space and keep typing.',
+        'Couldn’t save. Your text is still here. Try freeing up some space.',
       );
     }
   }
