@@ -39,6 +39,9 @@ export function useLeaveGuard(draft: ScriptDraft): LeaveGuard {
     isLeaving.current = false;
     if (blockedAction) {
       toasts.showToast('Still can’t save. Copy your text to keep it.');
+    } else {
+      // The sheet states the failure, so the toast would only repeat it.
+      toasts.dismissToast();
     }
     setBlockedAction(action);
   }

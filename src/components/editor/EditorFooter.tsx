@@ -13,20 +13,23 @@ interface Props {
   onSelectAction: (action: EditorAction) => void;
 }
 
-function formatStatistics({
-  wordCount,
-  readingTimeMs,
-}: TextStatistics): string {
+const MIN_WIDTH_FOR_ONE_STATUS_LINE = 300;
+
+function formatStatistics(
+  { wordCount, readingTimeMs }: TextStatistics,
+  separator: string,
+): string {
   const words = formatCount(wordCount, 'word');
   const readingSeconds = Math.max(1, readingTimeMs / 1000);
   return wordCount === 0
     ? words
-    : `${words} · about ${formatDuration(readingSeconds)}`;
+    : `${words}${separator}about ${formatDuration(readingSeconds)}`;
 }
 
 export default function EditorFooter({ state, onSelectAction }: Props) {
   const { colors } = useTheme();
   const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_ONE_STATUS_LINE;
   const isSingleRow = width / fontScale >= sizes.maxContentWidth;
   return (
     <View
@@ -43,7 +46,7 @@ export default function EditorFooter({ state, onSelectAction }: Props) {
           tabular
           style={styles.statistics}
         >
-          {formatStatistics(state.statistics)}
+          {formatStatistics(state.statistics, isNarrow ? '\n' : ' · ')}
         </AppText>
         {!state.isBlank && <SaveIndicator status={state.saveStatus} />}
       </View>
@@ -67,7 +70,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: spacing.md,
+    gap: spacing.xs,
     paddingHorizontal: spacing.xs,
   },
   statusColumn: { flex: 2, paddingHorizontal: spacing.xs },

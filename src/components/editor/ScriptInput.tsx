@@ -23,16 +23,19 @@ export default function ScriptInput({
   onFocusChange,
 }: Props) {
   const { colors } = useTheme();
-  // The key lists every text style that can change. It includes emptiness because Android
-  // applies `lineHeight` only to text from JavaScript, never to text typed into an empty input.
-  const styleKey = [colors.onSurface, direction, body === ''].join();
-  const defaultValue = useInputDefaultValue(body, styleKey);
 
   // `selection` is a controlled prop, so it is passed for the first render only.
   const [selection, setSelection] = useState(
     initialCaretIndex === null ? undefined : { start: initialCaretIndex },
   );
   useEffect(() => setSelection(undefined), []);
+
+  // On Android, `selection` strips the text's line height; the color change reapplies it.
+  const color = selection ? 'transparent' : colors.onSurface;
+  // The key lists every text style that can change. It includes emptiness because Android
+  // applies `lineHeight` only to text from JavaScript, never to text typed into an empty input.
+  const styleKey = [color, direction, body === ''].join();
+  const defaultValue = useInputDefaultValue(body, styleKey);
 
   return (
     <TextInput
@@ -55,7 +58,7 @@ export default function ScriptInput({
       style={[
         styles.input,
         direction === 'rtl' && styles.rightToLeft,
-        { color: colors.onSurface },
+        { color },
       ]}
     />
   );
