@@ -24,7 +24,7 @@ const PASTED_VARIANTS = [
 ];
 
 describe('countWords', () => {
-  it.each([
+  test.each([
     ['', 0],
     ['Welcome everyone\nToday we launch.', 5],
     ['wait — what ... 🎉', 2],
@@ -36,42 +36,45 @@ describe('countWords', () => {
     expect(countWords(text)).toBe(expectedCount);
   });
 
-  it.each(PASTED_VARIANTS)('is unaffected by %s', (_, text) => {
+  test.each(PASTED_VARIANTS)('is unaffected by %s', (_, text) => {
     expect(countWords(text)).toBe(8);
   });
 });
 
 describe('deriveAutoTitle', () => {
-  it('takes the first non-blank line, trimmed', () => {
+  test('takes the first non-blank line, trimmed', () => {
     expect(deriveAutoTitle('\n \t\n  Opening remarks \nBody')).toBe(
       'Opening remarks',
     );
   });
 
-  it('is "Untitled" for blank text', () => {
+  test('is "Untitled" for blank text', () => {
     expect(deriveAutoTitle(' \n\u200B')).toBe('Untitled');
   });
 
-  it('cuts a long line at 60 characters', () => {
+  test('cuts a long line at 60 characters', () => {
     expect(deriveAutoTitle('a'.repeat(400_000))).toBe('a'.repeat(60));
   });
 
-  it.each(['👩‍👩‍👧', '🇪🇬', 'q\u0301', 'कि'])(
+  test.each(['👩‍👩‍👧', '🇪🇬', 'q\u0301', 'कि'])(
     'drops %s whole when the cut falls inside it',
     grapheme => {
       expect(deriveAutoTitle('a'.repeat(59) + grapheme)).toBe('a'.repeat(59));
     },
   );
 
-  it.each(['👩‍💻 Demo ❤️', 'می\u200Cخواهم'])('keeps the joiners of %s', title => {
-    expect(deriveAutoTitle(title)).toBe(title);
-  });
+  test.each(['👩‍💻 Demo ❤️', 'می\u200Cخواهم'])(
+    'keeps the joiners of %s',
+    title => {
+      expect(deriveAutoTitle(title)).toBe(title);
+    },
+  );
 
-  it.each(PASTED_VARIANTS)('is unaffected by %s', (_, text) => {
+  test.each(PASTED_VARIANTS)('is unaffected by %s', (_, text) => {
     expect(deriveAutoTitle(text)).toBe('Café opening tonight');
   });
 
-  it('returns one non-blank, trimmed line of at most 60 characters for any text', () => {
+  test('returns one non-blank, trimmed line of at most 60 characters for any text', () => {
     fc.assert(
       fc.property(fc.string({ unit: 'binary', size: 'medium' }), body => {
         expect(deriveAutoTitle(body)).toMatch(/^(?!\s).{0,59}\S$/);
@@ -82,7 +85,7 @@ describe('deriveAutoTitle', () => {
 });
 
 describe('estimateReadingSeconds', () => {
-  it.each([
+  test.each([
     ['150 English words', 'word '.repeat(150)],
     ['250 Han characters', '今天发布。新'.repeat(50)],
     ['400 kana', 'ひらカタ'.repeat(100)],
@@ -91,38 +94,38 @@ describe('estimateReadingSeconds', () => {
     expect(estimateReadingSeconds(text)).toBe(60);
   });
 
-  it('counts a Latin name inside Chinese text as a word', () => {
+  test('counts a Latin name inside Chinese text as a word', () => {
     expect(estimateReadingSeconds('发布iPhone手机')).toBeCloseTo(
       4 * 0.24 + 0.4,
     );
   });
 
-  it('handles 400,000 characters without a space', () => {
+  test('handles 400,000 characters without a space', () => {
     expect(estimateReadingSeconds('字'.repeat(400_000))).toBe(96_000);
   });
 });
 
 describe('isBlankText', () => {
-  it.each(['', ' \r\n\t', '\uFEFF\u200B\u00AD\u00A0', '\0'])(
+  test.each(['', ' \r\n\t', '\uFEFF\u200B\u00AD\u00A0', '\0'])(
     'is true for %j',
     text => {
       expect(isBlankText(text)).toBe(true);
     },
   );
 
-  it.each(['.', ' 🎉 ', 'a'])('is false for %j', text => {
+  test.each(['.', ' 🎉 ', 'a'])('is false for %j', text => {
     expect(isBlankText(text)).toBe(false);
   });
 });
 
 describe('getDisplayTitle', () => {
-  it('prefers the custom title', () => {
+  test('prefers the custom title', () => {
     expect(getDisplayTitle({ customTitle: 'Take 2', autoTitle: 'Hello' })).toBe(
       'Take 2',
     );
   });
 
-  it('falls back to the automatic title', () => {
+  test('falls back to the automatic title', () => {
     expect(getDisplayTitle({ customTitle: null, autoTitle: 'Hello' })).toBe(
       'Hello',
     );

@@ -20,11 +20,11 @@ const GRAPHEMES = [
 ];
 
 describe('truncateText', () => {
-  it('returns text within the limit unchanged', () => {
+  test('returns text within the limit unchanged', () => {
     expect(truncateText('Hello', 5)).toBe('Hello');
   });
 
-  it('keeps the most whole graphemes that fit', () => {
+  test('keeps the most whole graphemes that fit', () => {
     fc.assert(
       fc.property(
         fc.array(fc.constantFrom(...GRAPHEMES), { size: 'medium' }),
@@ -44,11 +44,11 @@ describe('truncateText', () => {
 });
 
 describe('findGraphemeBoundary', () => {
-  it('keeps flags paired deep inside a long run of them', () => {
+  test('keeps flags paired deep inside a long run of them', () => {
     expect(findGraphemeBoundary('🇪🇬'.repeat(100), 302)).toBe(300);
   });
 
-  it('makes progress inside an unbounded run of combining marks', () => {
+  test('makes progress inside an unbounded run of combining marks', () => {
     expect(findGraphemeBoundary(`a${'\u0301'.repeat(5000)}`, 3000)).toBe(3000);
   });
 });

@@ -6,13 +6,13 @@ import {
 } from '../../src/utils/writingSystem';
 
 describe('countWritingSystems', () => {
-  it('counts letters and ignores digits, punctuation and emoji', () => {
+  test('counts letters and ignores digits, punctuation and emoji', () => {
     expect(Object.fromEntries(countWritingSystems('今日はOK、٣ 3 🎉'))).toEqual(
       { han: 2, kana: 1, latin: 2 },
     );
   });
 
-  it.each([
+  test.each([
     ['decomposed Hangul', '안녕'.normalize('NFD'), '안녕'],
     ['ligatures', 'ﬁnal', 'final'],
     ['full-width forms', 'ＯＫ', 'OK'],
@@ -22,7 +22,7 @@ describe('countWritingSystems', () => {
 });
 
 describe('getDominantWritingSystem', () => {
-  it.each([
+  test.each([
     ['Good evening', 'latin'],
     ['Добрый вечер', 'cyrillic'],
     ['Καλημέρα', 'greek'],
@@ -36,14 +36,14 @@ describe('getDominantWritingSystem', () => {
     expect(getDominantWritingSystem(text)).toBe(expected);
   });
 
-  it('looks past a long introduction in another language', () => {
+  test('looks past a long introduction in another language', () => {
     const text = 'Introduction. '.repeat(500) + 'Добрый вечер. '.repeat(5000);
     expect(getDominantWritingSystem(text)).toBe('cyrillic');
   });
 });
 
 describe('getTextDirection', () => {
-  it.each([
+  test.each([
     ['Glidecue مرحبا بكم', 'rtl'],
     ['Samsung Galaxy هو أحدث هاتف', 'rtl'],
     ['שלום לכולם', 'rtl'],
@@ -55,7 +55,7 @@ describe('getTextDirection', () => {
 });
 
 describe('hasWordSpacing', () => {
-  it.each([
+  test.each([
     ['今天我们发布新产品', false],
     ['こんにちは', false],
     ['สวัสดี', false],
