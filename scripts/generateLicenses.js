@@ -16,16 +16,21 @@ function readText(...pathSegments) {
   return text.replaceAll('\r\n', '\n').trim();
 }
 
-/** Returns the notice in a source file's header, or else one that names the package's author. */
-function findCopyrightNotice({ author }, sourcePaths) {
-  const headerNotice = sourcePaths
-    .map(sourcePath => readText(sourcePath).match(/Copyright \(c\) .+/)?.[0])
+/** Names the package's author, or else returns the notice in one of its source headers. */
+function findCopyrightNotice(packageDirectory, { author }) {
+  if (author) {
+    return `Copyright (c) ${author.name ?? author.replace(/ [<(].*/, '')}`;
+  }
+  return fs
+    .readdirSync(packageDirectory, { recursive: true })
+    .filter(filePath => /\.(js|ts)$/.test(filePath))
+    .sort()
+    .map(filePath => readText(packageDirectory, filePath))
+    .map(source => source.match(/Copyright \(c\) .+/)?.[0])
     .find(Boolean);
-  const authorName = author?.name ?? author?.replace(/ [<(].*/, '');
-  return headerNotice ?? (authorName && `Copyright (c) ${authorName}`);
 }
 
-function readLicenseText(packageDirectory, manifest, sourcePaths) {
+function readLicenseText(packageDirectory, manifest) {
   const licenseFileName = fs
     .readdirSync(packageDirectory)
     .find(fileName => /^licen[cs]e/i.test(fileName));
@@ -34,7 +39,7 @@ function readLicenseText(packageDirectory, manifest, sourcePaths) {
   }
 
   // Some packages declare the MIT license but publish no copy of it.
-  const copyrightNotice = findCopyrightNotice(manifest, sourcePaths);
+  const copyrightNotice = findCopyrightNotice(packageDirectory, manifest);
   if (manifest.license !== 'MIT' || !copyrightNotice) {
     throw new Error(
       `No license text for name=${manifest.name}, license=${manifest.license}`,
@@ -44,13 +49,13 @@ function readLicenseText(packageDirectory, manifest, sourcePaths) {
   return `MIT License\n\n${copyrightNotice}\n\n${mitTerms}`;
 }
 
-function describePackage(packageDirectory, sourcePaths) {
+function describePackage(packageDirectory) {
   const manifest = JSON.parse(readText(packageDirectory, 'package.json'));
   return {
     name: manifest.name,
     version: manifest.version,
     license: manifest.license,
-    text: readLicenseText(packageDirectory, manifest, sourcePaths),
+    text: readLicenseText(packageDirectory, manifest),
   };
 }
 
@@ -63,25 +68,16 @@ function describeInterFont() {
   };
 }
 
-/** Maps the directory of each package that ships to its files in the bundle. */
-function groupSourcesByPackage(sourcePaths, autolinkedLibraries) {
-  const sourcesByPackage = new Map(
-    autolinkedLibraries.map(library => [library.packageDirectory, []]),
-  );
-  for (const sourcePath of sourcePaths.toSorted()) {
-    const packageDirectory = sourcePath.match(PACKAGE_DIRECTORY_PATTERN)?.[0];
-    if (packageDirectory) {
-      const packageSources = sourcesByPackage.get(packageDirectory) ?? [];
-      sourcesByPackage.set(packageDirectory, [...packageSources, sourcePath]);
-    }
-  }
-  return sourcesByPackage;
-}
-
 /** Lists the packages that ship, by name. Identical license texts are stored once. */
 function collectLicenses(sourcePaths, autolinkedLibraries) {
-  const entries = [...groupSourcesByPackage(sourcePaths, autolinkedLibraries)]
-    .map(([directory, sources]) => describePackage(directory, sources))
+  const packageDirectories = new Set([
+    ...sourcePaths.flatMap(
+      sourcePath => sourcePath.match(PACKAGE_DIRECTORY_PATTERN)?.[0] ?? [],
+    ),
+    ...autolinkedLibraries.map(library => library.packageDirectory),
+  ]);
+  const entries = [...packageDirectories]
+    .map(describePackage)
     .concat(describeInterFont())
     .sort((first, second) => first.name.localeCompare(second.name, 'en'));
   const texts = [...new Set(entries.map(entry => entry.text))];
