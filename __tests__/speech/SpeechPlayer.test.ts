@@ -27,6 +27,15 @@ describe('queueing', () => {
     expect(getTexts(engine.receivedUtterances)).toEqual(SENTENCES);
   });
 
+  test('starts at a sentence that was chosen while the voices load', async () => {
+    const { player, engine } = createTestPlayer();
+    player.loadScript({ body: 'Hello. Goodbye.', language: null });
+    player.startPlayback();
+    player.seekToChunk(1);
+    await flushPromises();
+    expect(getTexts(engine.receivedUtterances)).toEqual(['Goodbye.']);
+  });
+
   test('sends nothing when paused while the voices load', async () => {
     const { player, engine } = createTestPlayer();
     player.loadScript({ body: 'Hello.', language: null });

@@ -51,6 +51,12 @@ describe('selectVoice', () => {
     expect(selectVoiceId([britishVoice, americanVoice])).toBe('us');
   });
 
+  test('uses the language’s default region when the device’s has no voice', () => {
+    expect(
+      selectVoiceId([britishVoice, americanVoice], { deviceLocale: 'ar-EG' }),
+    ).toBe('us');
+  });
+
   test('prefers the user’s choice to quality', () => {
     const voices = [{ ...britishVoice, quality: 100 }, americanVoice];
     expect(selectVoiceId(voices, { preferredVoiceId: 'gb' })).toBe('gb');

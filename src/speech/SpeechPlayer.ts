@@ -2,6 +2,7 @@ import type { Preferences } from '../types/preferences';
 import type { SpeechEngine, VoiceOptions } from '../types/speech';
 import type { AppLifecycle, AppWindow } from '../types/system';
 import { Store } from '../utils/Store';
+import { keepScreenOnWhileActive } from './keepScreenOnWhileActive';
 import { selectVoice } from './offlineVoices';
 import {
   INITIAL_PLAYBACK_STATE,
@@ -29,15 +30,15 @@ export class SpeechPlayer extends Store<PlaybackState> {
   readonly spokenWord: SpokenWordStore;
   private readonly queue: UtteranceQueue;
   private readonly chunkStopwatch = new Stopwatch();
-  private releaseScreen: (() => void) | null = null;
 
   constructor(private readonly dependencies: Dependencies) {
     super(INITIAL_PLAYBACK_STATE);
-    const { engine, voices, preferences, lifecycle } = dependencies;
+    const { engine, voices, preferences, appWindow, lifecycle } = dependencies;
     this.spokenWord = new SpokenWordStore(lifecycle);
     this.queue = new UtteranceQueue(engine, event => this.handleEvent(event));
     voices.subscribe(() => this.updateVoice());
     preferences.subscribe(() => this.updateVoice());
+    keepScreenOnWhileActive(this, appWindow);
   }
 
   /** Moves to the start of the current sentence, wherever an edit has put it in `source`. */
@@ -51,10 +52,7 @@ export class SpeechPlayer extends Store<PlaybackState> {
     this.queue.stopRequest();
     this.updateState({ script, chunkIndex: 0 });
     this.updateVoice();
-    this.jumpToChunk(
-      script,
-      previous ? script.remapChunkIndex(previous, chunkIndex) : 0,
-    );
+    this.jumpToChunk(script, script.remapChunkIndex(previous, chunkIndex));
   }
 
   unloadScript(): void {
@@ -71,7 +69,10 @@ export class SpeechPlayer extends Store<PlaybackState> {
     if (!this.getState().voice) {
       await this.dependencies.voices.loadVoices();
     }
-    this.requeueIfActive();
+    // Another call may have queued the script while the voices loaded.
+    if (!this.queue.isRunning()) {
+      this.requeueIfActive();
+    }
   }
 
   pausePlayback(): void {
@@ -132,12 +133,12 @@ export class SpeechPlayer extends Store<PlaybackState> {
     if (language === undefined) {
       return;
     }
-    const preferredVoiceId =
-      preferences.getState().voice.voiceOverrides[language];
-    const criteria = { language, deviceLocale, preferredVoiceId };
-    this.updateState({
-      voice: selectVoice(voices.getState().voices, criteria),
+    const voice = selectVoice(voices.getState().voices, {
+      language,
+      deviceLocale,
+      preferredVoiceId: preferences.getState().voice.voiceOverrides[language],
     });
+    this.updateState({ voice });
     if (this.queue.hasStaleOptions(this.getVoiceOptions())) {
       this.restartChunk();
     }
@@ -164,12 +165,12 @@ export class SpeechPlayer extends Store<PlaybackState> {
   private requeueIfActive(): void {
     const { status, script, chunkIndex } = this.getState();
     const options = this.getVoiceOptions();
-    if (!options || !script?.chunks.length) {
-      this.pausePlayback();
-    } else if (isActiveStatus(status)) {
+    if (isActiveStatus(status) && options && script?.chunks.length) {
       const { chunks } = script;
       const textOffset = this.spokenWord.getLatestRange()?.startIndex ?? 0;
       this.queue.startRequest({ chunks, chunkIndex, textOffset, options });
+    } else if (this.dependencies.voices.getState().status !== 'notLoaded') {
+      this.pausePlayback();
     }
   }
 
@@ -180,12 +181,8 @@ export class SpeechPlayer extends Store<PlaybackState> {
   }
 
   private setStatus(status: PlaybackStatus): void {
-    if (isActiveStatus(status)) {
-      this.releaseScreen ??= this.dependencies.appWindow.keepScreenOn();
-    } else {
+    if (!isActiveStatus(status)) {
       this.queue.stopRequest();
-      this.releaseScreen?.();
-      this.releaseScreen = null;
     }
     this.chunkStopwatch.setRunning(status === 'playing');
     this.updateState({ status });

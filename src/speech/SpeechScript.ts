@@ -16,7 +16,7 @@ export class SpeechScript {
   readonly detectedLanguage: string;
   readonly chunks: SpeechChunk[];
   private readonly source: SpeechSource;
-  /** Computed on first use, which is after the first utterance is requested. */
+  /** At a rate of 1; computed on first use. */
   private totalSeconds: number | null = null;
 
   constructor(source: SpeechSource, deviceLocale: string) {
@@ -37,8 +37,8 @@ export class SpeechScript {
   }
 
   /** Returns the index of the chunk that corresponds to `chunkIndex` of `previous`. */
-  remapChunkIndex(previous: SpeechScript, chunkIndex: number): number {
-    if (chunkIndex === 0) {
+  remapChunkIndex(previous: SpeechScript | null, chunkIndex: number): number {
+    if (!previous || chunkIndex === 0) {
       return 0;
     }
     const characterIndex = remapCharacterIndex(
@@ -53,20 +53,35 @@ export class SpeechScript {
     return remappedIndex === -1 ? lastIndex : remappedIndex;
   }
 
-  /** Estimates the time from the start of `chunkIndex` to the end of the script. */
-  estimateRemainingSeconds(chunkIndex: number, rate: number): number {
-    const { body } = this.source;
-    this.totalSeconds ??= estimateReadingSeconds(body);
-    const spokenFraction =
-      chunkIndex === 0 ? 0 : this.chunks[chunkIndex].startIndex / body.length;
-    return (this.totalSeconds * (1 - spokenFraction)) / rate;
+  /** Returns the fraction of the body that precedes `textOffset` in the chunk. */
+  getProgress(chunkIndex: number, textOffset: number = 0): number {
+    const startIndex =
+      chunkIndex === 0 ? 0 : this.chunks[chunkIndex].startIndex;
+    return (startIndex + textOffset) / this.source.body.length;
   }
 
-  /** Estimates the time from the start of the script to the start of `chunkIndex`. */
+  /** Returns the index of the last chunk that starts at or before `progress`, from 0 to 1. */
+  findChunkAtProgress(progress: number): number {
+    const nextIndex = this.chunks.findIndex(
+      (_, chunkIndex) => this.getProgress(chunkIndex) > progress,
+    );
+    return (nextIndex === -1 ? this.chunks.length : nextIndex) - 1;
+  }
+
+  /** Estimates the time from the start of the script to the start of the chunk. */
   estimateStartSeconds(chunkIndex: number, rate: number): number {
     return chunkIndex === 0
       ? 0
-      : this.estimateRemainingSeconds(0, rate) -
-          this.estimateRemainingSeconds(chunkIndex, rate);
+      : this.estimateTotalSeconds(rate) * this.getProgress(chunkIndex);
+  }
+
+  /** Estimates the time from the start of the chunk to the end of the script. */
+  estimateRemainingSeconds(chunkIndex: number, rate: number): number {
+    return this.estimateTotalSeconds(rate) * (1 - this.getProgress(chunkIndex));
+  }
+
+  private estimateTotalSeconds(rate: number): number {
+    this.totalSeconds ??= estimateReadingSeconds(this.source.body);
+    return this.totalSeconds / rate;
   }
 }

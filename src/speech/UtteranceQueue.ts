@@ -50,6 +50,10 @@ export class UtteranceQueue {
     engine.subscribe(event => this.handleEngineEvent(event));
   }
 
+  isRunning(): boolean {
+    return this.request !== null;
+  }
+
   /** True when a request is running with options that differ from `options`. */
   hasStaleOptions(options: VoiceOptions | null): boolean {
     const current = this.request?.options;
@@ -141,7 +145,7 @@ export class UtteranceQueue {
     }
   }
 
-  /** Ignores a range outside the text, which engines report for expanded numbers. */
+  /** Ignores a range outside the text, from which playback could not resume. */
   private reportWord(
     request: QueueRequest,
     utterance: PendingUtterance,

@@ -1,11 +1,11 @@
-import { getLanguageName } from './localeNames';
+import { compareByName, getLanguageName } from './localeNames';
 import type { VoiceCatalogState } from './VoiceCatalog';
 
 export interface LanguageOption {
   /** Primary subtag. */
   language: string;
   name: string;
-  hasVoice: boolean;
+  voiceCount: number;
 }
 
 /** Lists the engine's languages and `selectedLanguage` by name, those with a voice first. */
@@ -21,11 +21,11 @@ export function listLanguageOptions(
     .map(language => ({
       language,
       name: getLanguageName(language),
-      hasVoice: voices.some(voice => voice.language === language),
+      voiceCount: voices.filter(voice => voice.language === language).length,
     }))
-    .sort((first, second) => (first.name < second.name ? -1 : 1));
+    .sort(compareByName);
   return [
-    ...options.filter(option => option.hasVoice),
-    ...options.filter(option => !option.hasVoice),
+    ...options.filter(option => option.voiceCount > 0),
+    ...options.filter(option => option.voiceCount === 0),
   ];
 }

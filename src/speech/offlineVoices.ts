@@ -1,5 +1,5 @@
 import type { Voice } from '../types/speech';
-import { getRegionName } from './localeNames';
+import { compareByName, getRegionName } from './localeNames';
 import { parseLocale } from './parseLocale';
 
 /** A voice that is installed and sends no text off the device. */
@@ -21,6 +21,13 @@ export interface VoiceCriteria {
   preferredVoiceId?: string;
 }
 
+/** For other languages the default region has the language's own code, as in fr-FR. */
+const DEFAULT_REGIONS: Record<string, string | undefined> = {
+  en: 'US',
+  pt: 'BR',
+  zh: 'CN',
+};
+
 /** Numbers the voices of each locale in id order, because the engine's own order is unstable. */
 export function listOfflineVoices(engineVoices: Voice[]): OfflineVoice[] {
   const voiceCountByLocale = new Map<string, number>();
@@ -36,7 +43,8 @@ export function listOfflineVoices(engineVoices: Voice[]): OfflineVoice[] {
       const namePrefix = regionName ? `${regionName} · ` : '';
       const name = `${namePrefix}Voice ${ordinal}`;
       return { id, name, language, region, quality };
-    });
+    })
+    .sort(compareByName);
 }
 
 /** Selects the user's choice, else the highest quality, with the device's region breaking a tie. */
@@ -48,9 +56,11 @@ export function selectVoice(
   const bestQuality = Math.max(...candidates.map(voice => voice.quality));
   const bestVoices = candidates.filter(voice => voice.quality === bestQuality);
   const deviceRegion = parseLocale(deviceLocale).region;
+  const defaultRegion = DEFAULT_REGIONS[language] ?? language.toUpperCase();
   return (
     candidates.find(voice => voice.id === preferredVoiceId) ??
     bestVoices.find(voice => voice.region === deviceRegion) ??
+    bestVoices.find(voice => voice.region === defaultRegion) ??
     bestVoices[0] ??
     null
   );

@@ -2,6 +2,7 @@ import { useServices } from '../../hooks/useServices';
 import { useStore } from '../../hooks/useStore';
 import { listLanguageOptions } from '../../speech/languageOptions';
 import { getLanguageName } from '../../speech/localeNames';
+import { formatCount } from '../../utils/formatting';
 import { ListRow } from '../ui';
 
 interface Props {
@@ -29,7 +30,11 @@ export default function LanguagePicker({
         <ListRow
           key={option.language}
           title={option.name}
-          subtitle={option.hasVoice ? undefined : 'Voice not installed'}
+          subtitle={
+            option.voiceCount > 0
+              ? formatCount(option.voiceCount, 'voice')
+              : 'Not installed'
+          }
           isSelected={option.language === selectedLanguage}
           onPress={() => onSelect(option.language)}
         />

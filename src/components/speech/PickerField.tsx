@@ -39,14 +39,11 @@ export default function PickerField({
         <AppText
           variant="caption"
           color="onSurfaceVariant"
-          numberOfLines={1}
           style={styles.label}
         >
           {label}
         </AppText>
-        <AppText variant="label" numberOfLines={1}>
-          {value}
-        </AppText>
+        <AppText variant="label">{value}</AppText>
       </View>
       <ChevronDown size={18} color={colors.onSurfaceVariant} />
     </PressableScale>

@@ -1,71 +1,78 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../constants/layout';
 import { useServices } from '../../hooks/useServices';
+import { useSpeakPanelLayout } from '../../hooks/useSpeakPanelLayout';
 import { useStore } from '../../hooks/useStore';
 import type { SpeechScript } from '../../speech/SpeechScript';
-import { typography, useTheme } from '../../theme';
+import { useTheme } from '../../theme';
 import { formatCount } from '../../utils/formatting';
-import { AppText, SliderTrack } from '../ui';
+import { AppText } from '../ui';
 import FinishedSummary from './FinishedSummary';
 import PlaybackTime from './PlaybackTime';
+import SeekBar from './SeekBar';
 import SpokenSentence from './SpokenSentence';
 
 interface Props {
   script: SpeechScript;
-  /** Height of the sentence area, which is constant so that the sheet does not jump. */
-  lineCount: number;
 }
 
-/** The current sentence, the seek bar and the time. */
-export default function PlaybackCard({ script, lineCount }: Props) {
+/** Three-digit numbers leave no room for the noun beside the time on a 320 dp screen. */
+function formatPosition(chunkIndex: number, chunkCount: number): string {
+  const position = `${chunkIndex + 1} of ${chunkCount}`;
+  return chunkCount < 100 ? `Sentence ${position}` : position;
+}
+
+/** The current sentence, the seek bar and the time, at a height that no sentence changes. */
+export default function PlaybackCard({ script }: Props) {
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
-  const { speechPlayer } = useServices();
-  const { status, chunkIndex } = useStore(speechPlayer);
-  const [dragIndex, setDragIndex] = useState<number | null>(null);
+  const { isLargeFont, lineCount } = useSpeakPanelLayout();
+  const { status, chunkIndex } = useStore(useServices().speechPlayer);
+  const [previewIndex, setPreviewIndex] = useState<number | null>(null);
 
   const chunkCount = script.chunks.length;
-  const shownIndex = dragIndex ?? chunkIndex;
-  const isFinished = status === 'finished' && dragIndex === null;
+  const shownIndex = previewIndex ?? chunkIndex;
+  const isFinished = status === 'finished' && previewIndex === null;
   const positionText = isFinished
     ? formatCount(chunkCount, 'sentence')
-    : `Sentence ${shownIndex + 1} of ${chunkCount}`;
-  // The bar's end is the end of the last sentence, which is not a position to play from.
-  const clampIndex = (index: number) => Math.min(index, chunkCount - 1);
+    : formatPosition(shownIndex, chunkCount);
 
   return (
     <View style={[styles.card, { backgroundColor: colors.background }]}>
-      <View
-        style={{ height: lineCount * typography.script.lineHeight * fontScale }}
-      >
-        {isFinished ? (
-          <FinishedSummary />
-        ) : (
-          <SpokenSentence
-            key={shownIndex}
-            text={script.chunks[shownIndex].text}
-            isCurrent={shownIndex === chunkIndex}
-            lineCount={lineCount}
-          />
-        )}
+      <View>
+        {/* Blank lines set the height, because Android 14 scales fonts nonlinearly. */}
+        <AppText aria-hidden variant="script">
+          {Array(lineCount).fill('\u00A0').join('\n')}
+        </AppText>
+        <View style={StyleSheet.absoluteFill}>
+          {isFinished ? (
+            <FinishedSummary />
+          ) : (
+            <SpokenSentence
+              key={shownIndex}
+              text={script.chunks[shownIndex].text}
+              isCurrent={shownIndex === chunkIndex}
+              lineCount={lineCount}
+            />
+          )}
+        </View>
       </View>
       <View style={styles.seekBar}>
-        <SliderTrack
-          accessibilityLabel="Position"
+        <SeekBar
+          script={script}
           valueText={positionText}
-          value={isFinished ? chunkCount : shownIndex}
-          range={{ min: 0, max: chunkCount, step: 1 }}
-          thumbSize={12}
-          onDrag={index => setDragIndex(clampIndex(index))}
-          onCommit={index => {
-            setDragIndex(null);
-            speechPlayer.seekToChunk(clampIndex(index));
-          }}
+          onPreview={setPreviewIndex}
         />
       </View>
-      <View style={styles.footer}>
-        <AppText variant="caption" color="onSurfaceVariant" tabular>
+      <View style={!isLargeFont && styles.footerRow}>
+        <AppText
+          variant="caption"
+          color="onSurfaceVariant"
+          tabular
+          numberOfLines={1}
+          ellipsizeMode="head"
+          style={styles.position}
+        >
           {status === 'starting' ? 'Starting…' : positionText}
         </AppText>
         <PlaybackTime script={script} />
@@ -81,11 +88,11 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
   },
   // The 48 dp touch target overlaps the text above and below it.
-  seekBar: { marginVertical: -spacing.md, zIndex: 1 },
-  footer: {
+  seekBar: { marginVertical: -10, zIndex: 1 },
+  footerRow: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     justifyContent: 'space-between',
-    columnGap: spacing.sm,
+    gap: spacing.sm,
   },
+  position: { flexShrink: 1 },
 });

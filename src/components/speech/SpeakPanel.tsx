@@ -1,8 +1,9 @@
 import Square from 'lucide-react-native/icons/square';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/layout';
 import { usePreferences } from '../../hooks/usePreferences';
 import { useServices } from '../../hooks/useServices';
+import { useSpeakPanelLayout } from '../../hooks/useSpeakPanelLayout';
 import { useSpeechProblem } from '../../hooks/useSpeechProblem';
 import { useStore } from '../../hooks/useStore';
 import { isPlaybackFailure } from '../../speech/speechProblem';
@@ -20,22 +21,16 @@ interface Props {
   onLanguageChange: (language: string | null) => void;
 }
 
-/** Window sizes in dp at font scale 1. */
-const MIN_REGULAR_HEIGHT = 740;
-const MIN_TWO_COLUMN_WIDTH = 600;
-
 export default function SpeakPanel({ snapshot, onLanguageChange }: Props) {
   const { speechPlayer } = useServices();
   const { status, script, voice } = useStore(speechPlayer);
   const { pitch, rate } = usePreferences().voice;
   const problem = useSpeechProblem();
-  const { width, height, fontScale } = useWindowDimensions();
+  const { isCompact, hasTwoColumns, isLargeFont } = useSpeakPanelLayout();
   if (!script) {
     return null;
   }
 
-  const isShort = height / fontScale < MIN_REGULAR_HEIGHT;
-  const hasTwoColumns = isShort && width / fontScale >= MIN_TWO_COLUMN_WIDTH;
   const canPlay = problem === null || isPlaybackFailure(problem);
   const { id: scriptId, title, body } = snapshot;
   const { language } = script;
@@ -43,6 +38,7 @@ export default function SpeakPanel({ snapshot, onLanguageChange }: Props) {
     canPlay && voice
       ? { scriptId, title, body, language, voiceId: voice.id, pitch, rate }
       : null;
+  const sliders = <VoiceSliders isInline={isCompact} />;
 
   return (
     <View style={[styles.panel, hasTwoColumns && styles.twoColumns]}>
@@ -53,19 +49,16 @@ export default function SpeakPanel({ snapshot, onLanguageChange }: Props) {
           onLanguageChange={onLanguageChange}
         />
         {problem && <SpeechNotice problem={problem} language={language} />}
-        {canPlay && (
-          <PlaybackCard
-            script={script}
-            lineCount={isShort && !hasTwoColumns ? 3 : 4}
-          />
-        )}
+        {canPlay && <PlaybackCard script={script} />}
       </View>
       <View style={hasTwoColumns && [styles.column, styles.spread]}>
-        <VoiceSliders isInline={isShort} />
+        {/* With a large font the sheet scrolls, and Pause must come before the sliders. */}
+        {!isLargeFont && sliders}
         <TransportControls
           chunkCount={script.chunks.length}
           disabled={!canPlay}
         />
+        {isLargeFont && sliders}
         <WavExportActions
           request={exportRequest}
           onBeforeExport={() => speechPlayer.pausePlayback()}

@@ -42,7 +42,7 @@ export default function SpeechNotice({ problem, language }: Props) {
     },
     engineError: {
       title: 'The voice stopped',
-      message: 'Retry to continue from here.',
+      message: 'Your place is kept.',
       action: retry,
     },
     audioFocusDenied: {

@@ -1,13 +1,8 @@
-import { useMemo, useRef } from 'react';
-import {
-  type LayoutChangeEvent,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-} from 'react-native';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useServices } from '../../hooks/useServices';
 import { useStore } from '../../hooks/useStore';
-import { typography, useTheme } from '../../theme';
+import { useTheme } from '../../theme';
 import { getTextDirection } from '../../utils/writingSystem';
 import { AppText } from '../ui';
 
@@ -22,10 +17,11 @@ interface Props {
 /** A sentence with the spoken word highlighted, scrolled so that the word stays visible. */
 export default function SpokenSentence({ text, isCurrent, lineCount }: Props) {
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
   const spokenRange = useStore(useServices().speechPlayer.spokenWord);
   const range = isCurrent ? spokenRange : null;
   const scrollView = useRef<ScrollView>(null);
+  const [viewportHeight, setViewportHeight] = useState<number | null>(null);
+  const [wordBottom, setWordBottom] = useState(0);
   const direction = useMemo(() => getTextDirection(text), [text]);
   // Greedy line breaking wraps a prefix of the text exactly as it wraps the whole.
   const textProps = {
@@ -34,16 +30,21 @@ export default function SpokenSentence({ text, isCurrent, lineCount }: Props) {
     direction,
   } as const;
 
-  const scrollToWord = ({ nativeEvent }: LayoutChangeEvent) => {
-    const lineHeight = typography.script.lineHeight * fontScale;
-    const wordBottom = nativeEvent.layout.height;
-    // One line stays visible below the word.
-    const y = Math.max(0, wordBottom - (lineCount - 1) * lineHeight);
-    scrollView.current?.scrollTo({ y });
-  };
+  useEffect(() => {
+    if (viewportHeight !== null) {
+      // One line stays visible below the word.
+      const lineHeight = viewportHeight / lineCount;
+      const y = Math.max(0, wordBottom + lineHeight - viewportHeight);
+      scrollView.current?.scrollTo({ y });
+    }
+  }, [viewportHeight, wordBottom, lineCount]);
 
   return (
-    <ScrollView ref={scrollView} nestedScrollEnabled>
+    <ScrollView
+      ref={scrollView}
+      nestedScrollEnabled
+      onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
+    >
       <AppText {...textProps}>
         {range ? (
           <>
@@ -66,7 +67,7 @@ export default function SpokenSentence({ text, isCurrent, lineCount }: Props) {
       <AppText
         {...textProps}
         aria-hidden
-        onLayout={scrollToWord}
+        onLayout={event => setWordBottom(event.nativeEvent.layout.height)}
         style={styles.prefix}
       >
         {text.slice(0, range?.endIndex ?? 0)}

@@ -1,4 +1,4 @@
-import Square from 'lucide-react-native/icons/square';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/layout';
@@ -25,7 +25,7 @@ export default function VoiceSettingsGroup() {
         </View>
       ) : (
         <ListRow
-          icon={isPlaying ? Square : Volume2}
+          icon={isPlaying ? CircleStop : Volume2}
           title={isPlaying ? 'Stop the sample' : 'Play a sample'}
           subtitle="Hear this pitch and speed"
           onPress={togglePlayback}
