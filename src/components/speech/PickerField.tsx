@@ -14,6 +14,11 @@ interface Props {
 /** In dp at font scale 1. A wrapping row stacks the fields below this width. */
 const MIN_WIDTH = 130;
 
+/** Keeps "Voice 1" on one line when a long name wraps. */
+function preventBreakBeforeNumber(text: string): string {
+  return text.replace(/ (?=\d)/g, '\u00A0');
+}
+
 export default function PickerField({
   label,
   value,
@@ -43,7 +48,7 @@ export default function PickerField({
         >
           {label}
         </AppText>
-        <AppText variant="label">{value}</AppText>
+        <AppText variant="label">{preventBreakBeforeNumber(value)}</AppText>
       </View>
       <ChevronDown size={18} color={colors.onSurfaceVariant} />
     </PressableScale>
@@ -60,6 +65,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.field,
   },
-  text: { flex: 1 },
+  text: { flex: 1, alignSelf: 'flex-start' },
   label: { fontSize: 12 },
 });
