@@ -182,6 +182,16 @@ describe('when Android destroys the Activity', () => {
     expect(getScriptInput()).toHaveDisplayValue('Hello there');
   });
 
+  test('reopens a new script that could never be saved', async () => {
+    const { adapters, services } = await openEditor();
+    adapters.database.failWrites = true;
+    await enterScriptText('Hello');
+    screen.unmount();
+    await mountApp(services);
+
+    expect(getScriptInput()).toHaveDisplayValue('Hello');
+  });
+
   test('reopens a new script that was typed a moment before', async () => {
     const { services } = await openEditor();
     await enterScriptText('Hello');

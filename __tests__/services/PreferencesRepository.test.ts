@@ -104,6 +104,14 @@ test('a failed write shows a toast and keeps the state', async () => {
   expect(preferences.getState().overlay.fontSize).toBe(40);
 });
 
+test('a failed write of the last opened script shows no toast', async () => {
+  database.failWrites = true;
+
+  await preferences.setLastOpenedScriptId('script-id');
+
+  expect(toasts.getState()).toBeNull();
+});
+
 test('the next write includes the change of a failed one', async () => {
   database.failWrites = true;
   await preferences.updateOverlaySettings({ fontSize: 40 });

@@ -9,6 +9,7 @@ import {
 } from '@react-navigation/native-stack';
 import { Keyboard } from 'react-native';
 import { WEBSITE_URL } from '../constants/appInfo';
+import type { AppServices } from '../createAppServices';
 import { useServices } from '../hooks/useServices';
 import AboutScreen from '../screens/AboutScreen';
 import EditorScreen from '../screens/EditorScreen';
@@ -36,8 +37,11 @@ type Navigation = Pick<
 
 const Stack = createNativeStackNavigator<AppRoutes>();
 
-function buildInitialState(scriptId: string | null): InitialState {
-  const editorRoutes = scriptId
+/** Reopens the editor if the Activity or the process ended while it was open. */
+function buildInitialState({ drafts, preferences }: AppServices): InitialState {
+  const scriptId = preferences.getState().app.lastOpenedScriptId;
+  const wasEditing = scriptId !== null || drafts.hasUnsavedNewScript();
+  const editorRoutes = wasEditing
     ? [{ name: 'Editor', params: { scriptId } }]
     : [];
   return { routes: [{ name: 'Library' }, ...editorRoutes] };
@@ -51,21 +55,21 @@ function closeScreen(navigation: Navigation): void {
 }
 
 export default function AppNavigator() {
-  const { overlay, preferences } = useServices();
+  const services = useServices();
   const { colors, isDark } = useTheme();
 
   const openPrompter = async (navigation: Navigation, scriptId: string) => {
     Keyboard.dismiss();
-    if ((await overlay.startOverlay(scriptId)) === 'permissionRequired') {
+    if (
+      (await services.overlay.startOverlay(scriptId)) === 'permissionRequired'
+    ) {
       navigation.navigate('OverlayPermission', { scriptId });
     }
   };
 
   return (
     <NavigationContainer
-      initialState={buildInitialState(
-        preferences.getState().app.lastOpenedScriptId,
-      )}
+      initialState={buildInitialState(services)}
       theme={{
         ...DefaultTheme,
         dark: isDark,

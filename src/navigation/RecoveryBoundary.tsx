@@ -24,7 +24,7 @@ export default class RecoveryBoundary extends Component<Props, State> {
     const { drafts, preferences } = this.props.services;
     await drafts.flushDrafts();
     // Reopening the editor could repeat the error on every launch.
-    await preferences.updateAppPreferences({ lastOpenedScriptId: null });
+    await preferences.setLastOpenedScriptId(null);
   }
 
   override render(): ReactNode {

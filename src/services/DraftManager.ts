@@ -88,22 +88,15 @@ export class DraftManager {
 
   private releaseDraft(draft: ScriptDraft): Promise<void> {
     this.openDrafts.delete(draft);
-    return this.setLastOpenedScriptId(null);
+    return this.dependencies.preferences.setLastOpenedScriptId(null);
   }
 
   private recordOpenScript(draft: ScriptDraft): void {
     const { scriptId, loadStatus } = draft.getState();
     if (this.openDrafts.has(draft)) {
-      this.setLastOpenedScriptId(loadStatus === 'ready' ? scriptId : null);
-    }
-  }
-
-  private async setLastOpenedScriptId(
-    lastOpenedScriptId: string | null,
-  ): Promise<void> {
-    const { preferences } = this.dependencies;
-    if (preferences.getState().app.lastOpenedScriptId !== lastOpenedScriptId) {
-      await preferences.updateAppPreferences({ lastOpenedScriptId });
+      this.dependencies.preferences.setLastOpenedScriptId(
+        loadStatus === 'ready' ? scriptId : null,
+      );
     }
   }
 

@@ -61,6 +61,19 @@ export class PreferencesRepository extends Store<Preferences> {
     return this.updateGroup('app', changes);
   }
 
+  /** Shows no toast on failure, because the user changed no setting. */
+  async setLastOpenedScriptId(
+    lastOpenedScriptId: string | null,
+  ): Promise<void> {
+    const state = this.getState();
+    if (state.app.lastOpenedScriptId !== lastOpenedScriptId) {
+      await this.saveState({
+        ...state,
+        app: { ...state.app, lastOpenedScriptId },
+      });
+    }
+  }
+
   private async readGroup<Group, Row extends Record<string, SqlValue>>(
     table: PreferenceTable<Group, Row>,
     defaults: Group,
@@ -71,7 +84,7 @@ export class PreferencesRepository extends Store<Preferences> {
     return rows.length > 0 ? table.parseRow(rows[0]) : defaults;
   }
 
-  private updateGroup<Name extends keyof Preferences>(
+  private async updateGroup<Name extends keyof Preferences>(
     groupName: Name,
     changes: Partial<Preferences[Name]>,
   ): Promise<void> {
@@ -79,11 +92,26 @@ export class PreferencesRepository extends Store<Preferences> {
     const definedChanges = Object.fromEntries(
       Object.entries(changes).filter(([, value]) => value !== undefined),
     );
-    this.setState({
+    const isSaved = await this.saveState({
       ...state,
       [groupName]: { ...state[groupName], ...definedChanges },
     });
-    return this.queue.enqueueTask(() => this.writeState());
+    if (!isSaved) {
+      this.toasts.showToast(
+        'Couldn’t save your settings. Free up some space and try again.',
+      );
+    }
+  }
+
+  /** Resolves to false when the write fails. */
+  private saveState(state: Preferences): Promise<boolean> {
+    this.setState(state);
+    return this.queue
+      .enqueueTask(() => this.writeState())
+      .then(
+        () => true,
+        () => false,
+      );
   }
 
   /** Writes the latest state, so updates that queue behind a write share the next one. */
@@ -92,17 +120,11 @@ export class PreferencesRepository extends Store<Preferences> {
     if (this.storedState === null || this.storedState === state) {
       return;
     }
-    try {
-      await this.database.executeBatch([
-        buildGroupStatement(OVERLAY_TABLE, state.overlay),
-        buildGroupStatement(VOICE_TABLE, state.voice),
-        buildGroupStatement(APP_TABLE, state.app),
-      ]);
-      this.storedState = state;
-    } catch {
-      this.toasts.showToast(
-        'Couldn’t save your settings. Free up some space and try again.',
-      );
-    }
+    await this.database.executeBatch([
+      buildGroupStatement(OVERLAY_TABLE, state.overlay),
+      buildGroupStatement(VOICE_TABLE, state.voice),
+      buildGroupStatement(APP_TABLE, state.app),
+    ]);
+    this.storedState = state;
   }
 }
