@@ -218,3 +218,16 @@ describe('for any text', () => {
     });
   });
 });
+
+test.each([
+  [['Come with me.', 'We start now.']],
+  [['No.', 'That was it.']],
+  [['See No. 5 for more.', 'Then stop.']],
+  [['She said, "Stop."', 'He did.']],
+  [['“Not me.”', '“Then who?”']],
+  [['"Stop!" I said.']],
+])('spoken English splits into %j', sentences => {
+  const chunks = splitIntoChunks(sentences.join(' '), 'en', 3999);
+
+  expect(chunks.map(chunk => chunk.text)).toEqual(sentences);
+});

@@ -12,6 +12,13 @@ const ASCII_VARIANT_PATTERN = /[\u00A0\u202F\uFF01-\uFF5E]+/g;
 /** The Greek, Armenian and Burmese rules of sentencex take half of an emoji for a full stop. */
 const SURROGATE_PATTERN = /[\uD800-\uDFFF]/g;
 
+/** sentencex takes these ordinary words for abbreviations: "me." for Maine, "man." for Manitoba. */
+const ORDINARY_WORD_STOP_PATTERN =
+  /\b(art|fed|ill|man|mass|[Mm]ay|[Mm]e|miss|[Nn]o|[Oo]k|wash)\.(?=\s+[^\d\s])/g;
+
+/** sentencex ends no sentence inside quotation marks, so this full stop is moved outside them. */
+const QUOTED_STOP_PATTERN = /\.(["”’])(?=\s+["“‘A-Z])/g;
+
 /** sentencex lists each of these as the other's fallback, and overflows the stack. */
 const UNSUPPORTED_LANGUAGES = new Set(['cdo', 'nan']);
 
@@ -36,7 +43,9 @@ export function findSentenceBoundaries(
   const cleanLine = line
     .replace(INVISIBLE_RUN_PATTERN, '')
     .replace(SURROGATE_PATTERN, '\uFFFD')
-    .replace(ASCII_VARIANT_PATTERN, run => run.normalize('NFKC'));
+    .replace(ASCII_VARIANT_PATTERN, run => run.normalize('NFKC'))
+    .replace(QUOTED_STOP_PATTERN, '$1.')
+    .replace(ORDINARY_WORD_STOP_PATTERN, '$1!');
   const sentences = segment(
     UNSUPPORTED_LANGUAGES.has(language) ? 'en' : language,
     cleanLine,
