@@ -1,4 +1,5 @@
 import { AUDIO_DIRECTORY } from '../constants/export';
+import { MAX_UTTERANCE_LENGTH } from '../constants/speech';
 import type {
   AudioExporter,
   FileStorage,
@@ -32,9 +33,6 @@ export interface WavExportAdapters {
 }
 
 type SpeechSegment = WavSegment & { text: string };
-
-/** Android rejects input of 4,000 characters or more. */
-const MAX_CHUNK_LENGTH = 3900;
 
 /** Shares of the reported progress. Publication takes the rest. */
 const SYNTHESIS_SHARE = 0.9;
@@ -116,7 +114,7 @@ export class WavExportJob {
 
   private async synthesizeBody(directoryPath: string): Promise<WavSegment[]> {
     const { body, language } = this.request;
-    const chunks = packSentences(body, language, MAX_CHUNK_LENGTH);
+    const chunks = packSentences(body, language, MAX_UTTERANCE_LENGTH);
     const totalLength = chunks.reduce((sum, text) => sum + text.length, 0);
     const segments: SpeechSegment[] = [];
     let completedLength = 0;

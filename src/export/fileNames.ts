@@ -1,3 +1,4 @@
+import { DEFAULT_TITLE } from '../constants/script';
 import { padTwoDigits } from '../utils/formatting';
 import { cleanTitle, isBlankText } from '../utils/scriptText';
 import { truncateText } from '../utils/truncateText';
@@ -10,8 +11,6 @@ import {
 
 /** Of the 255-byte name limit, leaves 55 for our suffixes and MediaStore's pending prefix. */
 const MAX_BASE_NAME_BYTES = 200;
-
-const DEFAULT_BASE_NAME = 'Untitled';
 
 /** Control codes, the characters that FAT and Windows reserve, and unpaired surrogates. */
 // eslint-disable-next-line no-control-regex
@@ -68,7 +67,7 @@ export function sanitizeFileName(title: string): string {
     visibleTitle,
     MAX_BASE_NAME_BYTES,
   ).replace(TRAILING_PADDING_PATTERN, '');
-  return isBlankText(baseName) ? DEFAULT_BASE_NAME : baseName;
+  return isBlankText(baseName) ? DEFAULT_TITLE : baseName;
 }
 
 /** Returns `<title>-<yyyyMMdd-HHmm>`, in local time and with ASCII digits in every locale. */

@@ -1,4 +1,8 @@
-import { MAX_AUTO_TITLE_LENGTH, WORDS_PER_MINUTE } from '../constants/script';
+import {
+  DEFAULT_TITLE,
+  MAX_AUTO_TITLE_LENGTH,
+  WORDS_PER_MINUTE,
+} from '../constants/script';
 import type { Script } from '../types/script';
 import { truncateText } from './truncateText';
 import {
@@ -16,8 +20,6 @@ export interface TextStatistics {
   /** An integer, so that adding and subtracting statistics is exact. */
   readingTimeMs: number;
 }
-
-const DEFAULT_TITLE = 'Untitled';
 
 /** Leaves room for the characters that title cleaning removes or composes. */
 const TITLE_SOURCE_LENGTH = MAX_AUTO_TITLE_LENGTH * 8;
