@@ -51,6 +51,10 @@ textarea,
   caret-color: #ff5a4e;
 }
 
+::selection {
+  background: #ff5a4e66;
+}
+
 body > div * {
   scrollbar-width: none;
 }

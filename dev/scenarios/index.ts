@@ -10,4 +10,12 @@ export const SCENARIOS: Scenario[] = [
   ...storageScenarios,
   ...speechScenarios,
   ...exportScenarios,
+  {
+    name: 'render-error',
+    description:
+      'An invalid device locale makes the Speak sheet throw. Open a script and tap Speak.',
+    configureAdapters(adapters) {
+      Object.assign(adapters, { deviceLocale: null });
+    },
+  },
 ];

@@ -31,11 +31,4 @@ export const storageScenarios: Scenario[] = [
       await adapters.database.executeQuery('PRAGMA user_version = 9999');
     },
   },
-  {
-    name: 'render-error',
-    description: 'A row with no columns makes the library throw.',
-    configureAfterStartup({ database }) {
-      database.executeQuery = async <Row>() => [{} as Row];
-    },
-  },
 ];

@@ -1,4 +1,4 @@
-import type { ScreenState } from './ScreenState';
+import { ENGLISH_SCRIPT, type ScreenState } from './ScreenState';
 
 export const appStates: ScreenState[] = [
   { name: 'settings', taps: ['Settings'], expectedText: 'Text size' },
@@ -32,6 +32,7 @@ export const appStates: ScreenState[] = [
   {
     name: 'render-error',
     scenario: 'render-error',
+    taps: [ENGLISH_SCRIPT, 'Speak'],
     expectedText: 'Something went wrong',
   },
 ];
