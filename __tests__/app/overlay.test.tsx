@@ -83,15 +83,6 @@ describe('starting', () => {
     expect(host.calls).toEqual(['startOverlay']);
   });
 
-  test('a refused notification permission does not block the window', async () => {
-    const { adapters, host } = await renderEditor();
-    adapters.permissions.isNotificationGranted = false;
-
-    await pressButton('Prompter');
-
-    expect(host.window.getState()).not.toBeNull();
-  });
-
   test('a failed start shows a message', async () => {
     const { host } = await renderEditor();
     host.startErrorCode = 'start_failed';
@@ -101,6 +92,15 @@ describe('starting', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(
       /Couldn’t open the prompter/,
     );
+  });
+
+  test('a cancelled start shows no message', async () => {
+    const { host } = await renderEditor();
+    host.startErrorCode = 'start_cancelled';
+
+    await pressButton('Prompter');
+
+    expect(screen.queryByRole('alert')).toBeNull();
   });
 
   test('a permission revoked during the start leads to the gate', async () => {

@@ -2,9 +2,15 @@ import { screen } from '@testing-library/react-native';
 import type { FakeAdapters } from '../../test/createFakeAdapters';
 import { actAndFlush, pressButton, renderApp } from '../../test/renderApp';
 
-async function renderPermissionGate() {
+async function renderEditor({ isOverlayGranted }) {
   const app = await renderApp({ bodies: ['Welcome everyone'] });
+  app.adapters.overlayHost.isPermissionGranted = isOverlayGranted;
   await pressButton(/^Welcome everyone/);
+  return app;
+}
+
+async function renderPermissionGate() {
+  const app = await renderEditor({ isOverlayGranted: false });
   await pressButton('Prompter');
   return app;
 }
@@ -110,4 +116,40 @@ test('"Not now" returns to the script', async () => {
   await pressButton('Not now');
 
   expect(screen.getByLabelText('Script text')).toBeOnTheScreen();
+});
+
+describe('notification prompt', () => {
+  test.each([
+    ['refused', async () => false],
+    ['failed', () => Promise.reject(new Error('No current Activity'))],
+  ])('a %s request does not block the window', async (_outcome, request) => {
+    const { adapters } = await renderEditor({ isOverlayGranted: true });
+    adapters.permissions.requestNotificationPermission = request;
+
+    await pressButton('Prompter');
+
+    expect(adapters.overlayHost.calls).toEqual(['startOverlay']);
+  });
+
+  async function renderUnansweredPrompt() {
+    const { adapters } = await renderEditor({ isOverlayGranted: true });
+    adapters.permissions.requestNotificationPermission = () =>
+      new Promise(() => adapters.lifecycle.setForeground(false));
+    await pressButton('Prompter');
+    return adapters;
+  }
+
+  test('the window waits while it shows', async () => {
+    const { overlayHost } = await renderUnansweredPrompt();
+
+    expect(overlayHost.calls).toEqual([]);
+  });
+
+  test('the window opens on return when the answer was lost with the Activity', async () => {
+    const { lifecycle, overlayHost } = await renderUnansweredPrompt();
+
+    await actAndFlush(() => lifecycle.setForeground(true));
+
+    expect(overlayHost.calls).toEqual(['startOverlay']);
+  });
 });

@@ -11,6 +11,7 @@ import type { AppLifecycle, RuntimePermissions } from '../types/system';
 import { getErrorCode } from '../utils/getErrorCode';
 import { Store } from '../utils/Store';
 import { buildOverlayRequest, buildOverlayScript } from './overlayRequest';
+import { promptForNotifications } from './promptForNotifications';
 import { requestOverlayPermission } from './requestOverlayPermission';
 
 interface Dependencies {
@@ -80,13 +81,13 @@ export class OverlayController extends Store<OverlayState> {
   }
 
   private async showWindow(scriptId: string): Promise<StartResult> {
-    const { host, permissions, preferences, scripts, toasts } =
+    const { host, lifecycle, permissions, preferences, scripts, toasts } =
       this.dependencies;
     if (!(await host.canDrawOverlays())) {
       return 'permissionRequired';
     }
     // The system prompt hides overlays, so it comes first. The service also runs after a refusal.
-    await permissions.requestNotificationPermission();
+    await promptForNotifications(permissions, lifecycle);
 
     const script = await scripts.getScript(scriptId);
     if (!script) {
