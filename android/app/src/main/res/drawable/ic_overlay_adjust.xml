@@ -3,7 +3,6 @@
 <vector xmlns:android="http://schemas.android.com/apk/res/android"
     android:width="20dp"
     android:height="20dp"
-    android:tint="@color/overlay_icon"
     android:viewportWidth="24"
     android:viewportHeight="24">
     <path

@@ -5,15 +5,22 @@
         <item name="android:soundEffectsEnabled">false</item>
     </style>
 
-    <style name="OverlayWindowAnimation" parent="@android:style/Animation.Dialog" />
-
-    <style name="OverlayIconButton">
-        <item name="android:background">@drawable/overlay_button_background</item>
+    <style name="OverlayImageButton">
         <item name="android:scaleType">center</item>
         <item name="android:stateListAnimator">@animator/overlay_press_scale</item>
     </style>
 
-    <style name="OverlayAccentButton" parent="OverlayIconButton">
+    <!--
+        A tint on the view gives it its own copy of the icon; instances of one vector can share a color filter.
+        The default tintMode, src_atop, would ignore the alpha of the disabled color.
+    -->
+    <style name="OverlayIconButton" parent="OverlayImageButton">
+        <item name="android:background">@drawable/overlay_button_background</item>
+        <item name="android:tint">@color/overlay_icon</item>
+        <item name="android:tintMode">src_in</item>
+    </style>
+
+    <style name="OverlayAccentButton" parent="OverlayImageButton">
         <item name="android:background">@drawable/overlay_accent_background</item>
     </style>
 
@@ -41,6 +48,7 @@
     <style name="OverlayToggle" parent="OverlayCaption">
         <item name="android:background">@drawable/overlay_toggle_background</item>
         <item name="android:drawablePadding">2dp</item>
+        <item name="android:drawableTint">@color/overlay_icon</item>
         <item name="android:minWidth">0dp</item>
         <item name="android:paddingTop">7dp</item>
         <item name="android:stateListAnimator">@animator/overlay_press_scale</item>
