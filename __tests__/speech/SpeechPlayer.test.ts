@@ -46,6 +46,26 @@ describe('queueing', () => {
   });
 });
 
+describe('a waiting utterance that finishes before the current one', () => {
+  function finishWaitingUtterance(engine) {
+    const [{ id }] = engine.queue.splice(1, 1);
+    engine.emitEvent({ type: 'finish', utteranceId: id });
+  }
+
+  test('does not cut off the current sentence', async () => {
+    const { engine } = await startTestPlayer('Thank you.\n♪');
+    finishWaitingUtterance(engine);
+    expect(getTexts(engine.queue)).toEqual(['Thank you.']);
+  });
+
+  test('does not reorder the later sentences', async () => {
+    const { engine } = await startTestPlayer();
+    finishWaitingUtterance(engine);
+    engine.finishUtterance();
+    expect(getTexts(engine.queue)).toEqual(SENTENCES.slice(2));
+  });
+});
+
 describe('resuming', () => {
   test('continues from the last reported word', async () => {
     const { player, engine } = await startTestPlayer();

@@ -30,7 +30,8 @@ interface PendingUtterance {
   id: string;
   chunkIndex: number;
   textOffset: number;
-  hasFailed: boolean;
+  /** Null until the engine reports the end of the utterance. */
+  outcome: 'finish' | 'error' | null;
 }
 
 /** The engine synthesizes the waiting utterances while the first one plays, so there is no gap. */
@@ -103,7 +104,7 @@ export class UtteranceQueue {
       id,
       chunkIndex,
       textOffset,
-      hasFailed: false,
+      outcome: null,
     });
     this.engine
       .enqueueUtterance({ id, text })
@@ -131,16 +132,14 @@ export class UtteranceQueue {
       case 'word':
         this.reportWord(this.request, utterance, event.range);
         break;
-      case 'finish':
-        this.advanceQueue(this.request, utterance.chunkIndex);
-        break;
       case 'cancel':
         // Another client of the engine, such as TalkBack, flushed its queue.
         this.endRequest({ type: 'interrupted' });
         break;
+      case 'finish':
       case 'error':
-        utterance.hasFailed = true;
-        this.reportCurrentFailure();
+        utterance.outcome = event.type;
+        this.advanceQueue(this.request);
         break;
     }
   }
@@ -161,21 +160,21 @@ export class UtteranceQueue {
     }
   }
 
-  private advanceQueue(request: QueueRequest, finishedIndex: number): void {
-    if (finishedIndex === request.chunks.length - 1) {
-      this.endRequest({ type: 'finished' });
-      return;
-    }
-    this.pendingUtterances.shift();
-    this.enqueueChunk(request, finishedIndex + MAX_PENDING_UTTERANCES);
-    this.listener({ type: 'advanced', chunkIndex: finishedIndex + 1 });
-    this.reportCurrentFailure();
-  }
-
-  /** A waiting utterance can fail early; the ones before it are still spoken. */
-  private reportCurrentFailure(): void {
-    if (this.pendingUtterances[0]?.hasFailed) {
-      this.endRequest({ type: 'failed', failure: 'engineError' });
+  /**
+   * Reports outcomes in queue order. A waiting utterance that fails or yields no audio can end
+   * while an earlier one is still playing.
+   */
+  private advanceQueue(request: QueueRequest): void {
+    while (this.pendingUtterances[0]?.outcome) {
+      const [{ chunkIndex, outcome }] = this.pendingUtterances.splice(0, 1);
+      if (outcome === 'error') {
+        this.endRequest({ type: 'failed', failure: 'engineError' });
+      } else if (chunkIndex === request.chunks.length - 1) {
+        this.endRequest({ type: 'finished' });
+      } else {
+        this.enqueueChunk(request, chunkIndex + MAX_PENDING_UTTERANCES);
+        this.listener({ type: 'advanced', chunkIndex: chunkIndex + 1 });
+      }
     }
   }
 
