@@ -37,6 +37,62 @@ describe('sentence boundaries', () => {
     expect(getChunkTexts(sentence)).toEqual([sentence]);
   });
 
+  test.each([
+    ['a numbered item', 'en', '1. Welcome everyone.'],
+    ['a numbered subsection', 'en', '2.1. Scope of work'],
+    ['a Roman numeral', 'en', 'II. The plan'],
+    ['a title in capitals', 'en', 'I AM DR. SMITH.'],
+    ['a domain in capitals', 'en', 'VISIT EXAMPLE.COM FOR MORE.'],
+    ['a link', 'en', 'Open https://www.Example.com/a?Id=5 today.'],
+    ['a hesitation', 'en', 'And then... nothing happened.'],
+    ['an exclamation before a comma', 'es', '¡Basta!, dijo ella.'],
+    ['an initial', 'fr', 'Voici M. Dupont.'],
+    ['a title', 'ar', 'قال د. أحمد ذلك.'],
+    ['a title', 'hi', 'आज डॉ. शर्मा आए हैं।'],
+    ['an ordinal', 'de', 'Im 19. Jahrhundert war es anders.'],
+    ['an ordinal', 'tr', 'Ofis 2. katta.'],
+    ['an abbreviation', 'ru', 'Офис рядом, т. е. в центре.'],
+  ])('does not split after %s in %s', (_, language, sentence) => {
+    expect(getChunkTexts(sentence, language)).toEqual([sentence]);
+  });
+
+  test.each([
+    [['Come with me.', 'We start now.']],
+    [['No.', 'That was it.']],
+    [['See No. 5 for more.', 'Then stop.']],
+    [['She said, "Stop."', 'He did.']],
+    [['“Not me.”', '“Then who?”']],
+    [['"Stop!" I said.']],
+    [['[Cut to the studio.]', 'Good evening.']],
+    [['see you there.', 'bring the camera.']],
+    [['It is new.', 'iPhone sales rose.']],
+    [['Visit www.example.com.', 'It is free.']],
+  ])('splits spoken English into %j', sentences => {
+    expect(getChunkTexts(sentences.join(' '))).toEqual(sentences);
+  });
+
+  test.each([
+    ['"', '"'],
+    ['“', '”'],
+    ['„', '“'],
+    ['« ', ' »'],
+  ])('splits a speech quoted with %s and %s', (openingMark, closingMark) => {
+    const sentences = [
+      `Host: ${openingMark}Welcome back to the channel, everyone.`,
+      `Today we compare three cameras that cost under $500.${closingMark}`,
+      'Then the music starts.',
+    ];
+    expect(getChunkTexts(sentences.join(' '))).toEqual(sentences);
+  });
+
+  test('splits a sentence alike at every distance from the start of its line', () => {
+    const sentence = 'And then... nothing happened.';
+    const lastChunks = Array.from({ length: 100 }, (_, offset) =>
+      getChunkTexts(`${'A'.repeat(350 + offset)}! ${sentence}`).at(-1),
+    );
+    expect(new Set(lastChunks)).toEqual(new Set([sentence]));
+  });
+
   test.each(['\n', '\r\n', '\r', '\u2028', '\n\n \n'])(
     'ends a chunk at the line break %j',
     lineBreak => {
@@ -217,17 +273,4 @@ describe('for any text', () => {
       ).toBe(findSpokenCharacters(text).join(''));
     });
   });
-});
-
-test.each([
-  [['Come with me.', 'We start now.']],
-  [['No.', 'That was it.']],
-  [['See No. 5 for more.', 'Then stop.']],
-  [['She said, "Stop."', 'He did.']],
-  [['“Not me.”', '“Then who?”']],
-  [['"Stop!" I said.']],
-])('spoken English splits into %j', sentences => {
-  const chunks = splitIntoChunks(sentences.join(' '), 'en', 3999);
-
-  expect(chunks.map(chunk => chunk.text)).toEqual(sentences);
 });

@@ -11,6 +11,9 @@ const MAX_WINDOW_LENGTH = 1000;
 /** The longer window is searched only when the shorter one holds no whole sentence. */
 const WINDOW_LENGTHS = [400, MAX_WINDOW_LENGTH];
 
+/** A boundary depends on the next word, so one this close to a window's end waits for the next window. */
+const LOOKAHEAD_LENGTH = 16;
+
 /** Where to split a sentence that is too long, best first: after a clause, after a word. */
 const SPLIT_PATTERNS = [/^.*(?:[,;:،؛]\s|[，、；：—])/, /^.*[\s\u200B]/];
 
@@ -56,8 +59,11 @@ function findLeadingSentenceEnds(text: string, language: string): number[] {
     if (text.length <= windowLength) {
       return [...ends, text.length];
     }
-    if (ends.length > 0) {
-      return ends;
+    const confirmedEnds = ends.filter(
+      endIndex => endIndex <= windowLength - LOOKAHEAD_LENGTH,
+    );
+    if (confirmedEnds.length > 0) {
+      return confirmedEnds;
     }
   }
   return [findSplitIndex(text, MAX_WINDOW_LENGTH)];
