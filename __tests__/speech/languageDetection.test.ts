@@ -10,6 +10,7 @@ const SAMPLES = [
   ['be', 'Добры вечар усім, мы пачынаем выпуск навін у студыі ў Мінску'],
   ['bg', 'Добър вечер и добре дошли в България'],
   ['bn', 'আপনার নাম কী'],
+  ['ckb', 'سڵاو هاوڕێیان، ئەمڕۆ باسی کوردستان دەکەین'],
   ['el', 'Καλησπέρα σας'],
   ['fa', 'سلام، به برنامه امشب خوش آمدید'],
   ['gu', 'તમારું સ્વાગત છે'],
@@ -36,6 +37,7 @@ const SAMPLES = [
   ['ta', 'அனைவருக்கும் வணக்கம்'],
   ['te', 'అందరికీ స్వాగతం'],
   ['th', 'สวัสดีครับทุกคน'],
+  ['ug', 'بۈگۈن بىز يېڭى مەھسۇلات ھەققىدە سۆزلەيمىز'],
   ['uk', 'Добрий вечір, це новини України'],
   ['ur', 'آپ سب کیسے ہیں، پروگرام میں خوش آمدید'],
   ['zh', '大家好，欢迎收看今天的节目'],
@@ -111,6 +113,28 @@ test.each([
   ['ru', 'Мы были в городе, который называют «Львів», и это было здорово'],
   ['zh', '今天我们来介绍一家很受欢迎的饮料店，名字叫奈雪の茶'],
 ])('keeps %s for text that quotes a foreign name', (expected, text) => {
+  expect(detectLanguage(text, 'en-US')).toBe(expected);
+});
+
+test.each([
+  ['a loanword', 'أعلنت شركة گوگل عن هاتف جديد في المؤتمر السنوي'],
+  ['the Iraqi dialect', 'گلتلك باچر نروح للمدرسة ويا أخوي'],
+])('detects Arabic with Persian letters in %s', (_, text) => {
+  expect(detectLanguage(text, 'en-US')).toBe('ar');
+});
+
+test('detects Persian that is typed with Arabic kaf and yeh', () => {
+  const text = 'امروز درباره یک گوشی جدید صحبت می‌کنیم'
+    .replaceAll('\u06A9', '\u0643')
+    .replaceAll('\u06CC', '\u064A');
+  expect(detectLanguage(text, 'en-US')).toBe('fa');
+});
+
+test.each([
+  ['ar', 'مرحبا بكم https://example.com/products/new-arrivals?source=video'],
+  ['ru', 'Привет всем! www.example.com/watch?v=dQw4w9WgXcQ'],
+  ['he', 'שלום לכולם @the_example_channel #teleprompter'],
+])('detects %s beside a longer link or handle', (expected, text) => {
   expect(detectLanguage(text, 'en-US')).toBe(expected);
 });
 

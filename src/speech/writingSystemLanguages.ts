@@ -57,18 +57,18 @@ export const DISTINGUISHING_LETTERS: Partial<
     },
     { languages: ['ps'], pattern: /[ټځڅډړږښګڼۍې]/g, weight: SUPERSET_WEIGHT },
     { languages: ['ur', 'ks'], pattern: /[ٹڈڑںےہ]/g, weight: SUPERSET_WEIGHT },
+    { languages: ['ckb'], pattern: /[ڕڵێ]/g, weight: SUPERSET_WEIGHT },
+    { languages: ['ug'], pattern: /[ڭۇۈۋې]/g, weight: SUPERSET_WEIGHT },
+    // Arabic dialects and loanwords use the first four too. The last two are Persian kaf and yeh.
     {
-      languages: ['fa', 'ur', 'ug', 'ckb'],
-      pattern: /[پچژگ]/g,
-      weight: SUPERSET_WEIGHT,
-    },
-    // Persian kaf and yeh, which look like the Arabic letters in the next row.
-    {
-      languages: ['fa', 'ur', 'ps', 'ckb'],
-      pattern: /[\u06A9\u06CC]/g,
+      languages: ['fa', 'ur', 'ps', 'ug', 'ckb'],
+      pattern: /[پچژگ\u06A9\u06CC]/g,
       weight: 1,
     },
-    { languages: ['ar', 'ug'], pattern: /[ةىإأ\u0643\u064A]/g, weight: 1 },
+    // Also the definite article.
+    { languages: ['ar'], pattern: /[ةإأ]|\s[ال]ل/g, weight: 1 },
+    // Arabic kaf and yeh, which older Persian keyboards also type.
+    { languages: ['ar', 'ug'], pattern: /[ى\u0643\u064A]/g, weight: 0.1 },
   ],
   bengali: [
     { languages: ['as'], pattern: /[ৰৱ]/g, weight: 1 },

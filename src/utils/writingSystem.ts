@@ -34,6 +34,9 @@ const CHARACTER_WEIGHTS: Partial<Record<WritingSystem, number>> = {
 const SAMPLE_SLICE_COUNT = 31;
 const SAMPLE_SLICE_LENGTH = 48;
 
+/** A link, a part of one, or a handle. These are Latin in every language, so each counts as one letter. */
+const ADDRESS_PATTERN = /(?:https?:|www\.|[@#/])[!-~]*[a-z]/gi;
+
 const writingSystemByCharacter = new Map<string, WritingSystem | null>();
 
 function classifyCharacter(character: string): WritingSystem | null {
@@ -58,7 +61,7 @@ function sampleText(text: string): string {
   return Array.from({ length: SAMPLE_SLICE_COUNT }, (_, sliceIndex) => {
     const startIndex = Math.floor(sliceIndex * stride);
     return text.slice(startIndex, startIndex + SAMPLE_SLICE_LENGTH);
-  }).join('');
+  }).join(' ');
 }
 
 /**
@@ -67,7 +70,10 @@ function sampleText(text: string): string {
  */
 export function countWritingSystems(text: string): Map<WritingSystem, number> {
   const counts = new Map<WritingSystem, number>();
-  for (const character of sampleText(text).normalize('NFKC')) {
+  const sample = sampleText(text)
+    .normalize('NFKC')
+    .replace(ADDRESS_PATTERN, 'x');
+  for (const character of sample) {
     let writingSystem = writingSystemByCharacter.get(character);
     if (writingSystem === undefined) {
       writingSystem = classifyCharacter(character);
