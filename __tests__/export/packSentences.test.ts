@@ -26,9 +26,18 @@ describe('packSentences', () => {
     );
   });
 
-  it('fills every chunk but the last to within 10% of the limit', () => {
+  it('adds no space to text that has none', () => {
+    const body = '字'.repeat(2500);
+    expect(packSentences(body, 'zh', 3900)).toEqual([body]);
+  });
+
+  it('keeps every chunk within the limit', () => {
     const lengths = packSentences(prose, 'en', 3900).map(chunk => chunk.length);
     expect(Math.max(...lengths)).toBeLessThanOrEqual(3900);
+  });
+
+  it('fills every chunk but the last to within 10% of the limit', () => {
+    const lengths = packSentences(prose, 'en', 3900).map(chunk => chunk.length);
     expect(Math.min(...lengths.slice(0, -1))).toBeGreaterThan(3510);
   });
 
