@@ -19,6 +19,8 @@ const PASTED_VARIANTS = [
   ['no-break spaces', CLEAN_TEXT.replaceAll(' ', '\u00A0')],
   ['a soft hyphen', CLEAN_TEXT.replace('opening', 'open\u00ADing')],
   ['a line of invisible marks', `\u200B\u200F\n${CLEAN_TEXT}`],
+  ['the placeholder of an image', `\uFFFC\n${CLEAN_TEXT}`],
+  ['a line with a blank Braille pattern', `\u2800\n${CLEAN_TEXT}`],
   ['bidi marks', CLEAN_TEXT.replace('tonight', '\u202Atonight\u202C')],
   ['decomposed accents', CLEAN_TEXT.normalize('NFD')],
 ];

@@ -15,9 +15,12 @@ export const UNSPACED_CHARACTER_PATTERN =
 /** Zero-width characters, joiners, bidi marks, soft hyphen, BOM and variation selectors. */
 export const INVISIBLE_CHARACTER_PATTERN = /\p{Default_Ignorable_Code_Point}/u;
 
-/** Any character that is not whitespace, a control code or invisible. */
+/**
+ * Any character that is not whitespace, a control code or invisible. Also excludes U+2800, the
+ * blank line of social media captions, and U+FFFC, which a pasted image leaves behind.
+ */
 export const VISIBLE_CHARACTER_PATTERN =
-  /[^\p{White_Space}\p{Cc}\p{Default_Ignorable_Code_Point}]/u;
+  /[^\p{White_Space}\p{Cc}\p{Default_Ignorable_Code_Point}\u2800\uFFFC]/u;
 
 /** Unlike `\s`, includes U+0085 and excludes the BOM, which has no width. */
 export const WHITESPACE_PATTERN = /\p{White_Space}/u;
@@ -63,3 +66,5 @@ export function createRunPattern(...characterPatterns: RegExp[]): RegExp {
   const isUnicode = characterPatterns.some(pattern => pattern.unicode);
   return new RegExp(`(?:${source})+`, isUnicode ? 'gu' : 'g');
 }
+
+export const WHITESPACE_RUN_PATTERN = createRunPattern(WHITESPACE_PATTERN);
