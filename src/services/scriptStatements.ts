@@ -50,7 +50,8 @@ export const SELECT_SUMMARIES_AS_JSON = `SELECT json_group_array(${buildJsonObje
   AS json FROM scripts`;
 
 /** Parameter: a JSON array of script ids, whose order the rows keep. */
-export const SELECT_SUMMARIES_WITH_BODIES = `SELECT ${buildSelectList(SUMMARY_COLUMNS)}, body
+export const SELECT_SUMMARIES_WITH_BODIES = `SELECT ${buildSelectList(SUMMARY_COLUMNS)}, body,
+    (SELECT body FROM script_index WHERE rowid = scripts.row_id) AS indexText
   FROM (SELECT key AS position, value AS id FROM json_each(?))
   JOIN scripts USING (id) JOIN script_bodies USING (row_id)
   ORDER BY position`;

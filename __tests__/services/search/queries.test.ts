@@ -142,6 +142,17 @@ describe('the passage', () => {
     expect(await searchPassage('产品')).toBe(`…${'你好'.repeat(6)}[产品]`);
   });
 
+  test.each(['\n', '\r\n', '\r', '\u2028'])(
+    'skips the title line when lines end with %j',
+    async lineBreak => {
+      await createScripts(
+        ['', 'Budget', 'Hello.', 'The budget grew.'].join(lineBreak),
+      );
+
+      expect(await searchPassage('budget')).toBe('The [budget] grew.');
+    },
+  );
+
   test('prefers the longest term', async () => {
     await createScripts('Board\nIn the morning\nwe saw the revenue');
 

@@ -12,6 +12,7 @@ export function buildIndexText(text: string): string {
 export class IndexTextBuilder {
   private indexTextByLine = new Map<string, string>();
 
+  /** The result has one line for each line of `body`, which `findPassage` relies on. */
   buildBodyText(body: string): string {
     const indexTextByLine = new Map<string, string>();
     const indexLines = body.split('\n').map(line => {

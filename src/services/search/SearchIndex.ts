@@ -2,7 +2,6 @@ import type { Database, SqlStatement } from '../../types/database';
 import type {
   LibraryItem,
   ScriptSummary,
-  SearchExcerpt,
   SearchMatch,
 } from '../../types/library';
 import type { Script } from '../../types/script';
@@ -33,18 +32,24 @@ const SELECT_MATCHING_IDS_AS_JSON = `WITH matches AS MATERIALIZED (
   SELECT json_group_array(id ORDER BY score, updated_at DESC) AS json
   FROM matches JOIN scripts USING (row_id)`;
 
-function buildExcerpt(
-  summary: ScriptSummary,
-  body: string,
+interface ResultRow extends ScriptSummary {
+  body: string;
+  indexText: string;
+}
+
+function buildResult(
+  { body, indexText, ...summary }: ResultRow,
   terms: SearchTerm[],
-): SearchExcerpt {
+): LibraryItem {
   const title = getDisplayTitle(summary);
   const passage =
-    findPassage(removeTitleLine(body, title), terms) ?? summary.preview;
-  return {
+    findPassage(removeTitleLine(body, title), indexText, terms) ??
+    summary.preview;
+  const excerpt = {
     title: { text: title, highlights: findHighlights(title, terms) },
     passage: { text: passage, highlights: findHighlights(passage, terms) },
   };
+  return { ...summary, excerpt };
 }
 
 /** The FTS5 index over the displayed title and the body of each script. */
@@ -84,14 +89,10 @@ export class SearchIndex {
     matches: SearchMatch[],
   ): Promise<LibraryItem[]> {
     const terms = parseSearchQuery(query);
-    const rows = await this.database.executeQuery<
-      ScriptSummary & Pick<Script, 'body'>
-    >(SELECT_SUMMARIES_WITH_BODIES, [
-      JSON.stringify(matches.map(match => match.id)),
-    ]);
-    return rows.map(({ body, ...summary }) => ({
-      ...summary,
-      excerpt: buildExcerpt(summary, body, terms),
-    }));
+    const rows = await this.database.executeQuery<ResultRow>(
+      SELECT_SUMMARIES_WITH_BODIES,
+      [JSON.stringify(matches.map(match => match.id))],
+    );
+    return rows.map(row => buildResult(row, terms));
   }
 }

@@ -2,49 +2,59 @@ import { findGraphemeBoundary, truncateText } from '../../utils/truncateText';
 import {
   LINE_BREAK_PATTERN,
   WHITESPACE_PATTERN,
-  createRunPattern,
+  WHITESPACE_RUN_PATTERN,
 } from '../../utils/unicodePatterns';
 import { MAX_PREVIEW_LENGTH } from '../derivePreview';
 import { findHighlights } from './findHighlights';
+import { buildIndexText } from './IndexTextBuilder';
 import {
   RUN_END_TOKEN,
+  createPhrasePattern,
   normalizeSearchText,
-  removeApostrophes,
 } from './normalizeSearchText';
 import type { SearchTerm } from './searchQuery';
 
 /** About 300 characters, extended to the end of a word or clause. */
 const BLOCK_PATTERN = /[^]{1,300}[^ \n\r、。，]{0,300}/g;
 
-const WHITESPACE_RUN_PATTERN = createRunPattern(WHITESPACE_PATTERN);
-
 /** Characters shown before the match: at most one line of a narrow card. */
 const CONTEXT_LENGTH = 32;
 const UNSPACED_CONTEXT_LENGTH = 12;
 
 /**
- * Returns the index of the first match of the earliest of `terms` that occurs in `text`, or -1.
- * Text after the first match of `terms[0]` is never normalized.
+ * Returns the index in `text` of the first match of `term`, or -1. Normalizing and highlighting
+ * are slow, so they run only on the lines and blocks whose index text contains the term.
  */
-function findMatchIndex(text: string, terms: SearchTerm[]): number {
-  let matchIndex = -1;
-  let preferredTerms = terms;
-  for (const { 0: block, index } of text.matchAll(BLOCK_PATTERN)) {
-    const tokenText = removeApostrophes(normalizeSearchText(block));
-    for (const [termIndex, term] of preferredTerms.entries()) {
-      const mayMatch = tokenText.includes(term.tokens[0]);
-      const highlights = mayMatch ? findHighlights(block, [term]) : [];
+function findMatchIndex(
+  text: string,
+  indexText: string,
+  term: SearchTerm,
+): number {
+  const phrasePattern = createPhrasePattern(term.tokens);
+  const containsTerm = (candidate: string): boolean =>
+    term.tokens.every(token => candidate.includes(token)) &&
+    phrasePattern.test(candidate);
+  if (!containsTerm(indexText)) {
+    return -1;
+  }
+  const lines = text.split('\n');
+  const indexLines = indexText.split('\n').slice(-lines.length);
+  let lineStartIndex = 0;
+  for (const [lineIndex, line] of lines.entries()) {
+    const blocks = containsTerm(indexLines[lineIndex])
+      ? line.matchAll(BLOCK_PATTERN)
+      : [];
+    for (const { 0: block, index: blockOffset } of blocks) {
+      const highlights = containsTerm(buildIndexText(block))
+        ? findHighlights(block, [term])
+        : [];
       if (highlights.length > 0) {
-        matchIndex = index + highlights[0].startIndex;
-        preferredTerms = preferredTerms.slice(0, termIndex);
-        break;
+        return lineStartIndex + blockOffset + highlights[0].startIndex;
       }
     }
-    if (preferredTerms.length === 0) {
-      break;
-    }
+    lineStartIndex += line.length + 1;
   }
-  return matchIndex;
+  return -1;
 }
 
 /** Returns the text of the line before `matchIndex`, shortened with an ellipsis if long. */
@@ -64,14 +74,23 @@ function getLeadingContext(text: string, matchIndex: number): string {
   return `…${context.slice(wordIndex).trimStart()}`;
 }
 
-/** Returns the part of `text` around its best match as one line, or null without a match. */
-export function findPassage(text: string, terms: SearchTerm[]): string | null {
-  const matchIndex = findMatchIndex(text, terms);
-  if (matchIndex === -1) {
-    return null;
+/**
+ * Returns, as one line, the part of `text` around the earliest of `terms` that occurs, or null.
+ * `text` is a body or a suffix of one, and `indexText` is that body's text in the search index.
+ */
+export function findPassage(
+  text: string,
+  indexText: string,
+  terms: SearchTerm[],
+): string | null {
+  for (const term of terms) {
+    const matchIndex = findMatchIndex(text, indexText, term);
+    if (matchIndex !== -1) {
+      const passage =
+        getLeadingContext(text, matchIndex) +
+        truncateText(text.slice(matchIndex), MAX_PREVIEW_LENGTH);
+      return passage.replace(WHITESPACE_RUN_PATTERN, ' ').trim();
+    }
   }
-  const passage =
-    getLeadingContext(text, matchIndex) +
-    truncateText(text.slice(matchIndex), MAX_PREVIEW_LENGTH);
-  return passage.replace(WHITESPACE_RUN_PATTERN, ' ').trim();
+  return null;
 }

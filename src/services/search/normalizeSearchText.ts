@@ -18,8 +18,14 @@ const PERSIAN_JOINER_PATTERN = /([\u0620-\u06D5])\u200C/g;
 const HEBREW_ACRONYM_QUOTE_PATTERN =
   /([\u05D0-\u05EA])["”](?=[\u05D0-\u05EA](?![\u05D0-\u05EA]))/g;
 
-/** What the ascii tokenizer of FTS5 treats as one token, once its apostrophes are removed. */
-const WORD_PATTERN = /[a-z0-9\u0080-\uFFFF][a-z0-9'\u0080-\uFFFF]*/g;
+/** The characters that the ascii tokenizer of FTS5 keeps in a token, as a class body. */
+const TOKEN_CHARACTERS = 'a-z0-9\\u0080-\\uFFFF';
+
+/** One token, once its apostrophes are removed. */
+const WORD_PATTERN = new RegExp(
+  `[${TOKEN_CHARACTERS}]['${TOKEN_CHARACTERS}]*`,
+  'g',
+);
 
 function foldNonAsciiRun(run: string): string {
   const parts: string[] = [];
@@ -65,4 +71,10 @@ export function splitWords(normalizedText: string): string[] {
 /** Turns words into index tokens, so that "dont" and "don't" are the same token. */
 export function removeApostrophes(normalizedText: string): string {
   return normalizedText.replaceAll("'", '');
+}
+
+/** Matches index text in which `tokens` are consecutive; the last may be a prefix. */
+export function createPhrasePattern(tokens: string[]): RegExp {
+  const separator = `[^${TOKEN_CHARACTERS}]`;
+  return new RegExp(`(?:^|${separator})${tokens.join(`${separator}+`)}`);
 }
