@@ -13,14 +13,14 @@
         android:baselineAligned="false"
         android:orientation="horizontal">
 
-        <com.glidecue.overlay.StepperView
+        <com.glidecue.overlay.controls.StepperView
             android:id="@+id/overlay_font_size_stepper"
             android:layout_width="0dp"
             android:layout_height="@dimen/overlay_control_size"
             android:layout_weight="1"
             android:background="@drawable/overlay_pill_background" />
 
-        <com.glidecue.overlay.StepperView
+        <com.glidecue.overlay.controls.StepperView
             android:id="@+id/overlay_line_spacing_stepper"
             android:layout_width="0dp"
             android:layout_height="@dimen/overlay_control_size"
@@ -36,7 +36,7 @@
         android:baselineAligned="false"
         android:orientation="horizontal">
 
-        <com.glidecue.overlay.StepperView
+        <com.glidecue.overlay.controls.StepperView
             android:id="@+id/overlay_opacity_stepper"
             android:layout_width="0dp"
             android:layout_height="@dimen/overlay_control_size"

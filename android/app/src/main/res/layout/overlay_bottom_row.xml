@@ -41,7 +41,7 @@
             android:layout_height="0dp"
             android:layout_weight="1" />
 
-        <com.glidecue.overlay.StepperView
+        <com.glidecue.overlay.controls.StepperView
             android:id="@+id/overlay_speed_stepper"
             android:layout_width="0dp"
             android:layout_height="@dimen/overlay_control_size"
@@ -66,7 +66,7 @@
             android:stateListAnimator="@animator/overlay_press_scale" />
     </LinearLayout>
 
-    <com.glidecue.overlay.StepperView
+    <com.glidecue.overlay.controls.StepperView
         android:id="@+id/overlay_compact_stepper"
         android:layout_width="match_parent"
         android:layout_height="match_parent"

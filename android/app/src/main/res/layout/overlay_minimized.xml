@@ -1,5 +1,5 @@
 <?xml version="1.0" encoding="utf-8"?>
-<com.glidecue.overlay.OverlayRootView xmlns:android="http://schemas.android.com/apk/res/android"
+<com.glidecue.overlay.window.OverlayRootView xmlns:android="http://schemas.android.com/apk/res/android"
     android:layout_width="match_parent"
     android:layout_height="match_parent">
 
@@ -13,4 +13,4 @@
         android:elevation="3dp"
         android:scaleType="fitCenter"
         android:src="@drawable/ic_logo_mark" />
-</com.glidecue.overlay.OverlayRootView>
+</com.glidecue.overlay.window.OverlayRootView>

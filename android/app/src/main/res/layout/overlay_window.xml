@@ -1,6 +1,6 @@
 <?xml version="1.0" encoding="utf-8"?>
 <!-- splitMotionEvents is off so that a move and a resize never run at once. -->
-<com.glidecue.overlay.OverlayRootView xmlns:android="http://schemas.android.com/apk/res/android"
+<com.glidecue.overlay.window.OverlayRootView xmlns:android="http://schemas.android.com/apk/res/android"
     android:layout_width="match_parent"
     android:layout_height="match_parent"
     android:background="@drawable/overlay_window_background"
@@ -14,7 +14,7 @@
         android:layout_height="0dp"
         android:contentDescription="@string/overlay_script">
 
-        <com.glidecue.overlay.PrompterTextView
+        <com.glidecue.overlay.text.PrompterTextView
             android:id="@+id/overlay_text"
             android:layout_width="0dp"
             android:layout_height="0dp"
@@ -46,4 +46,4 @@
 
         <include layout="@layout/overlay_bottom_row" />
     </LinearLayout>
-</com.glidecue.overlay.OverlayRootView>
+</com.glidecue.overlay.window.OverlayRootView>
