@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { radii, sizes, spacing } from '../../constants/layout';
+import { useHasBeenInForeground } from '../../hooks/useHasBeenInForeground';
 import type { ToastMessage } from '../../services/ToastStore';
 import { useTheme } from '../../theme';
 import AppText from './AppText';
@@ -17,15 +18,20 @@ const TIMEOUT_WITH_ACTION_MS = 10_000;
 
 export default function Toast({ message: { text, action }, onDismiss }: Props) {
   const { colors } = useTheme();
+  const hasBeenInForeground = useHasBeenInForeground();
 
   useEffect(() => {
+    // A timer that starts in the background is overdue on return, and would fire at once.
+    if (!hasBeenInForeground) {
+      return;
+    }
     AccessibilityInfo.announceForAccessibility(text);
     const timer = setTimeout(
       onDismiss,
       action ? TIMEOUT_WITH_ACTION_MS : TIMEOUT_MS,
     );
     return () => clearTimeout(timer);
-  }, [text, action, onDismiss]);
+  }, [hasBeenInForeground, text, action, onDismiss]);
 
   return (
     <EntranceView
