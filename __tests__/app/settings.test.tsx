@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useFrameCallback } from 'react-native-reanimated';
 import { darkPalette } from '../../src/theme';
 import {
   actAndFlush,
@@ -6,6 +7,15 @@ import {
   renderApp,
   restartApp,
 } from '../../test/renderApp';
+
+jest.mock('react-native-reanimated', () => {
+  const reanimated = jest.requireActual('react-native-reanimated');
+  return {
+    __esModule: true,
+    ...reanimated,
+    useFrameCallback: jest.fn(reanimated.useFrameCallback),
+  };
+});
 
 async function renderSettings() {
   const app = await renderApp();
@@ -105,6 +115,16 @@ test('"Reset window" clears the saved frame and the open window’s frame', asyn
 
   expect(services.preferences.getState().overlay.portraitFrame).toBeNull();
   expect(host.window.getState().portraitFrame).toBeNull();
+});
+
+test('the preview stops scrolling under another screen', async () => {
+  await renderSettings();
+  const frameCallback = useFrameCallback.mock.results.at(-1).value;
+  expect(frameCallback.isActive).toBe(true);
+
+  await pressButton('About Glidecue');
+
+  expect(frameCallback.isActive).toBe(false);
 });
 
 test('choosing Dark recolors the screen', async () => {

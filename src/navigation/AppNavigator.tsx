@@ -121,10 +121,15 @@ export default function AppNavigator() {
         </Stack.Screen>
         <Stack.Screen name="Settings">
           {({ navigation }) => (
-            <SettingsScreen
-              onBack={() => closeScreen(navigation)}
-              onOpenAbout={() => navigation.navigate('About')}
-            />
+            <FocusObserver>
+              {isFocused => (
+                <SettingsScreen
+                  isFocused={isFocused}
+                  onBack={() => closeScreen(navigation)}
+                  onOpenAbout={() => navigation.navigate('About')}
+                />
+              )}
+            </FocusObserver>
           )}
         </Stack.Screen>
         <Stack.Screen name="About">

@@ -7,17 +7,22 @@ import { AppBar, ListGroup, ListRow, ScreenLayout } from '../components/ui';
 import { APP_VERSION } from '../constants/appInfo';
 
 interface Props {
+  isFocused: boolean;
   onBack: () => void;
   onOpenAbout: () => void;
 }
 
-export default function SettingsScreen({ onBack, onOpenAbout }: Props) {
+export default function SettingsScreen({
+  isFocused,
+  onBack,
+  onOpenAbout,
+}: Props) {
   return (
     <ScreenLayout
       scrollable
       header={<AppBar title="Settings" onBack={onBack} />}
     >
-      <PrompterSettingsGroup />
+      <PrompterSettingsGroup isVisible={isFocused} />
       <VoiceSettingsGroup />
       <ThemeSettingsGroup />
       <ListGroup>

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -15,6 +16,8 @@ import ReadingPointer, { POINTER_HEIGHT } from '../ui/ReadingPointer';
 
 interface Props {
   settings: PrompterSettings;
+  /** False while another screen covers the preview, which stops the scrolling. */
+  isVisible: boolean;
 }
 
 const PREVIEW_TEXT =
@@ -30,7 +33,7 @@ function getBackgroundColor(opacity: number): string {
   return `rgb(${channel}, ${channel}, ${channel})`;
 }
 
-export default function PrompterPreview({ settings }: Props) {
+export default function PrompterPreview({ settings, isVisible }: Props) {
   const { fontSize, lineSpacing, mirrored, opacity, speed, textRotation } =
     settings;
   const lineHeight = fontSize * lineSpacing;
@@ -39,11 +42,17 @@ export default function PrompterPreview({ settings }: Props) {
 
   const copyHeight = useSharedValue(1);
   const scrollOffset = useSharedValue(0);
-  useFrameCallback(({ timeSincePreviousFrame }) => {
+  const isScrolling = !useReducedMotion() && isVisible;
+  const frameCallback = useFrameCallback(({ timeSincePreviousFrame }) => {
     const distance =
       (speed * lineHeight * (timeSincePreviousFrame ?? 0)) / 1000;
     scrollOffset.set((scrollOffset.get() + distance) % copyHeight.get());
-  }, !useReducedMotion());
+  }, false);
+  useEffect(
+    () => frameCallback.setActive(isScrolling),
+    [frameCallback, isScrolling],
+  );
+
   // The second copy starts on the reading line; the first fills the space above it.
   const scrollStyle = useAnimatedStyle(() => ({
     transform: [

@@ -7,13 +7,17 @@ import ControlRow from './ControlRow';
 import PrompterPreview from './PrompterPreview';
 import PrompterStepperRow from './PrompterStepperRow';
 
+interface Props {
+  isVisible: boolean;
+}
+
 const ROTATION_OPTIONS: { value: TextRotation; label: string }[] = [
   { value: 0, label: '0°' },
   { value: 90, label: '90°' },
   { value: 270, label: '270°' },
 ];
 
-export default function PrompterSettingsGroup() {
+export default function PrompterSettingsGroup({ isVisible }: Props) {
   const { overlay, toasts } = useServices();
   const settings = usePreferences().overlay;
 
@@ -24,7 +28,7 @@ export default function PrompterSettingsGroup() {
 
   return (
     <ListGroup title="Prompter">
-      <PrompterPreview settings={settings} />
+      <PrompterPreview settings={settings} isVisible={isVisible} />
       <PrompterStepperRow setting="fontSize" />
       <PrompterStepperRow setting="speed" />
       <PrompterStepperRow setting="lineSpacing" />
