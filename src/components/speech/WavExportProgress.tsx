@@ -45,7 +45,8 @@ const styles = StyleSheet.create({
     columnGap: spacing.lg,
     rowGap: spacing.md,
   },
-  progress: { flexGrow: 1, flexShrink: 1, gap: spacing.sm },
+  // With `flexShrink`, Yoga ignores the `flexBasis` of a row's only flexible child and never wraps it.
+  progress: { flexGrow: 1, maxWidth: '100%', gap: spacing.sm },
   labels: { flexDirection: 'row', gap: spacing.sm },
   label: { flex: 1 },
 });

@@ -37,6 +37,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
     borderRadius: radii.card,
   },
-  text: { flexGrow: 1, flexBasis: '58%' },
+  // Yoga would keep the resolved value of a percentage `flexBasis` across a rotation.
+  text: { flexGrow: 1, width: '58%' },
   button: { minHeight: sizes.touchTarget },
 });
