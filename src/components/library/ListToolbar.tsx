@@ -29,7 +29,7 @@ export default function ListToolbar({ scriptCount, matchCount }: Props) {
   return (
     <EntranceView style={styles.toolbar}>
       <AppText
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         variant="caption"
         color="onSurfaceVariant"
         tabular

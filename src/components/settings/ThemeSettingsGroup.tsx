@@ -17,7 +17,12 @@ export default function ThemeSettingsGroup() {
   const selectedMode = usePreferences().app.themeMode;
   return (
     <ListGroup title="Theme">
-      <View role="radiogroup" aria-label="Theme" style={styles.options}>
+      <View
+        collapsable={false}
+        role="radiogroup"
+        aria-label="Theme"
+        style={styles.options}
+      >
         {THEME_OPTIONS.map(({ themeMode, label }) => {
           const isSelected = themeMode === selectedMode;
           return (

@@ -13,7 +13,7 @@ export default function FinishedSummary() {
       >
         <Check size={sizes.icon} color={colors.onPrimaryContainer} />
       </View>
-      <AppText aria-live="polite" variant="heading">
+      <AppText accessibilityLiveRegion="polite" variant="heading">
         Finished
       </AppText>
     </EntranceView>

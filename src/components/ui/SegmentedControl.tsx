@@ -24,6 +24,7 @@ export default function SegmentedControl<Value>({
   ];
   return (
     <View
+      collapsable={false}
       role="radiogroup"
       aria-label={accessibilityLabel}
       style={styles.control}
@@ -42,7 +43,11 @@ export default function SegmentedControl<Value>({
             onPress={() => onChange(option.value)}
             style={styles.target}
           >
-            <View style={[styles.segment, isSelected && selectedStyle]}>
+            {/* On Android, a flattened view loses its border radius when it gains a background. */}
+            <View
+              collapsable={false}
+              style={[styles.segment, isSelected && selectedStyle]}
+            >
               <AppText
                 variant="caption"
                 weight="semibold"

@@ -45,7 +45,7 @@ export default function Stepper({
         disabled={value <= range.min}
         onStep={() => onChange(snapToRange(value - range.step, range))}
       />
-      <View aria-live="polite" style={styles.value}>
+      <View collapsable={false} aria-live="polite" style={styles.value}>
         {children}
       </View>
       <StepperButton
