@@ -1,5 +1,10 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import {
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
+import { Dimensions, TextInput } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { MAX_BODY_LENGTH } from '../../src/constants/script';
 import {
@@ -9,6 +14,10 @@ import {
 } from '../../test/editorDriver';
 import { getCardTitles } from '../../test/libraryQueries';
 import { actAndFlush, pressButton, renderApp } from '../../test/renderApp';
+
+const initialWindow = Dimensions.get('window');
+
+afterEach(() => actAndFlush(() => Dimensions.set({ window: initialWindow })));
 
 async function renameScript(title) {
   await pressButton(/^Rename /);
@@ -91,9 +100,36 @@ describe('the native input', () => {
 
     expect(getScriptInput()).toHaveProp('defaultValue', 'Hello there');
   });
+
+  test('receives the current text when the font scale changes', async () => {
+    await openEditor('Hello');
+    await enterScriptText('Hello there');
+    await actAndFlush(() =>
+      Dimensions.set({ window: { ...initialWindow, fontScale: 1.3 } }),
+    );
+
+    expect(getScriptInput()).toHaveProp('defaultValue', 'Hello there');
+  });
+
+  test('takes the height of its content, rounded up', async () => {
+    await openEditor('Hello');
+    fireEvent(getScriptInput(), 'contentSizeChange', {
+      nativeEvent: { contentSize: { width: 390, height: 1200.4 } },
+    });
+
+    expect(getScriptInput()).toHaveStyle({ height: 1201 });
+  });
 });
 
 describe('the title', () => {
+  test('takes the focus in the rename sheet', async () => {
+    await openEditor('Hello');
+    TextInput.prototype.focus.mockClear();
+    await pressButton('Rename Hello');
+
+    await waitFor(() => expect(TextInput.prototype.focus).toHaveBeenCalled());
+  });
+
   test('keeps a custom title when the first line changes', async () => {
     await openEditor('Hello');
     await renameScript('  Take 2 ');
@@ -130,20 +166,25 @@ describe('the title', () => {
     expect(screen.getByText('Use 120 characters or fewer.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
   });
+
+  test('announces its length error to TalkBack', async () => {
+    await openEditor('Hello');
+    await renameScript('a'.repeat(121));
+
+    expect(screen.getByText('Use 120 characters or fewer.')).toHaveProp(
+      'accessibilityLiveRegion',
+      'polite',
+    );
+  });
 });
 
 describe('with the keyboard open', () => {
-  const initialWindow = Dimensions.get('window');
-
   function setKeyboardVisible(isVisible) {
     useKeyboardState.mockImplementation(selector => selector({ isVisible }));
   }
 
   beforeEach(() => setKeyboardVisible(true));
-  afterEach(async () => {
-    setKeyboardVisible(false);
-    await actAndFlush(() => Dimensions.set({ window: initialWindow }));
-  });
+  afterEach(() => setKeyboardVisible(false));
 
   test('keeps the bars in portrait', async () => {
     Dimensions.set({ window: { ...initialWindow, width: 390, height: 844 } });

@@ -52,7 +52,7 @@ describe('the list', () => {
     await renderApp({ bodies: ['Welcome everyone\nToday we launch.'] });
 
     expect(getCard('Welcome everyone')).toHaveTextContent(
-      /^Welcome everyone\W*Today we launch\W+5 words · 0:02 · Today \d+:\d\d$/,
+      /^\W*Welcome everyone\W*Today we launch\W+5 words · 0:02 · Today \d+:\d\d$/,
     );
   });
 

@@ -21,15 +21,12 @@ export default function CaretScrollView({ isInputFocused, children }: Props) {
   const scrollOffset = useRef(0);
   const caretBottom = useSharedValue(0);
 
-  useFocusedInputHandler(
-    {
-      onSelectionChange: event => {
-        'worklet';
-        caretBottom.set(event.selection.end.y);
-      },
+  useFocusedInputHandler({
+    onSelectionChange: event => {
+      'worklet';
+      caretBottom.set(event.selection.end.y);
     },
-    [],
-  );
+  });
 
   function revealCaret({ nativeEvent }: LayoutChangeEvent) {
     const minOffset =

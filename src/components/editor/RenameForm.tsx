@@ -1,29 +1,36 @@
-import { type Ref, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
 import { spacing } from '../../constants/layout';
 import { cleanTitle } from '../../utils/scriptText';
-import { AppText, Button, TextField } from '../ui';
+import { AppText, SheetActions, TextField } from '../ui';
 
 interface Props {
   customTitle: string | null;
   autoTitle: string;
-  inputRef: Ref<TextInput>;
   onSubmit: (customTitle: string | null) => void;
   onCancel: () => void;
 }
 
 const MAX_CUSTOM_TITLE_LENGTH = 120;
 
+/** Android opens the keyboard only once the sheet's window has input focus, which no event reports. */
+const FOCUS_DELAY_MS = 300;
+
 export default function RenameForm({
   customTitle,
   autoTitle,
-  inputRef,
   onSubmit,
   onCancel,
 }: Props) {
   const [text, setText] = useState(customTitle ?? autoTitle);
   const title = cleanTitle(text);
   const isTooLong = title.length > MAX_CUSTOM_TITLE_LENGTH;
+
+  const inputRef = useRef<TextInput>(null);
+  useEffect(() => {
+    const timer = setTimeout(() => inputRef.current?.focus(), FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   function submitTitle() {
     // An automatic title that is saved unchanged keeps following the first line.
@@ -49,7 +56,7 @@ export default function RenameForm({
           onSubmitEditing={submitTitle}
         />
         <AppText
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="caption"
           color={isTooLong ? 'onPrimaryContainer' : 'onSurfaceVariant'}
         >
@@ -58,26 +65,16 @@ export default function RenameForm({
             : 'Leave it empty to use the first line.'}
         </AppText>
       </View>
-      <View style={styles.buttons}>
-        <Button
-          label="Cancel"
-          variant="secondary"
-          onPress={onCancel}
-          style={styles.button}
-        />
-        <Button
-          label="Save"
-          disabled={isTooLong}
-          onPress={submitTitle}
-          style={styles.button}
-        />
-      </View>
+      <SheetActions
+        confirmLabel="Save"
+        isConfirmDisabled={isTooLong}
+        onConfirm={submitTitle}
+        onCancel={onCancel}
+      />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, minWidth: '48%' },
 });

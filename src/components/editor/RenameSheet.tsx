@@ -1,5 +1,3 @@
-import { useRef } from 'react';
-import type { TextInput } from 'react-native';
 import { ModalSheet } from '../ui';
 import RenameForm from './RenameForm';
 
@@ -19,18 +17,11 @@ export default function RenameSheet({
   onSubmit,
   onClose,
 }: Props) {
-  const inputRef = useRef<TextInput>(null);
   return (
-    <ModalSheet
-      isVisible={isVisible}
-      title="Rename script"
-      onShow={() => inputRef.current?.focus()}
-      onClose={onClose}
-    >
+    <ModalSheet isVisible={isVisible} title="Rename script" onClose={onClose}>
       <RenameForm
         customTitle={customTitle}
         autoTitle={autoTitle}
-        inputRef={inputRef}
         onSubmit={title => {
           onSubmit(title);
           onClose();

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet, TextInput, useWindowDimensions } from 'react-native';
 import { spacing } from '../../constants/layout';
 import { useInputDefaultValue } from '../../hooks/useInputDefaultValue';
 import { typography, useTheme } from '../../theme';
@@ -23,6 +23,11 @@ export default function ScriptInput({
   onFocusChange,
 }: Props) {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+
+  // Once its frame has changed, Android measures the input from `defaultValue`, not from the
+  // edited text. An explicit height also saves a layout of the whole text on each keystroke.
+  const [contentHeight, setContentHeight] = useState<number>();
 
   // `selection` is a controlled prop, so it is passed for the first render only.
   const [selection, setSelection] = useState(
@@ -34,7 +39,7 @@ export default function ScriptInput({
   const color = selection ? 'transparent' : colors.onSurface;
   // The key lists every text style that can change. It includes emptiness because Android
   // applies `lineHeight` only to text from JavaScript, never to text typed into an empty input.
-  const styleKey = [color, direction, body === ''].join();
+  const styleKey = [color, direction, fontScale, body === ''].join();
   const defaultValue = useInputDefaultValue(body, styleKey);
 
   return (
@@ -50,6 +55,10 @@ export default function ScriptInput({
       defaultValue={defaultValue}
       selection={selection}
       onChangeText={onChangeText}
+      onContentSizeChange={({ nativeEvent }) =>
+        // An input that is one pixel short scrolls itself and blocks the scroll view.
+        setContentHeight(Math.ceil(nativeEvent.contentSize.height))
+      }
       onFocus={() => onFocusChange(true)}
       onBlur={() => onFocusChange(false)}
       cursorColor={colors.primary}
@@ -58,7 +67,7 @@ export default function ScriptInput({
       style={[
         styles.input,
         direction === 'rtl' && styles.rightToLeft,
-        { color },
+        { color, height: contentHeight },
       ]}
     />
   );

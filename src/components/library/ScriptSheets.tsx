@@ -2,6 +2,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ScriptSummary } from '../../types/library';
 import { formatCount } from '../../utils/formatting';
 import { getDisplayTitle } from '../../utils/scriptText';
+import { getTextDirection } from '../../utils/writingSystem';
 import RenameSheet from '../editor/RenameSheet';
 import { ConfirmationSheet, ListRow, ModalSheet } from '../ui';
 import { quoteText } from './quoteText';
@@ -33,6 +34,7 @@ export default function ScriptSheets({
       <ModalSheet
         isVisible={visibleSheet === 'menu'}
         title={title}
+        titleDirection={getTextDirection(title)}
         onClose={onClose}
         isFullBleed
       >

@@ -4,7 +4,7 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ScriptSummary } from '../../types/library';
 
-export type ScriptCommand =
+type ScriptCommand =
   | 'openEditor'
   | 'openPrompter'
   | 'openMenu'

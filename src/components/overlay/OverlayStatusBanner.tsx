@@ -1,11 +1,11 @@
 import PictureInPicture2 from 'lucide-react-native/icons/picture-in-picture-2';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radii, sizes, spacing } from '../../constants/layout';
 import { useServices } from '../../hooks/useServices';
 import { useStore } from '../../hooks/useStore';
 import { useTheme } from '../../theme';
 import { getDisplayTitle } from '../../utils/scriptText';
-import { AppText, Button, EntranceView } from '../ui';
+import { Button, EntranceView, StatusText } from '../ui';
 
 /** Shows that the floating window is open, and closes it. */
 export default function OverlayStatusBanner() {
@@ -24,19 +24,11 @@ export default function OverlayStatusBanner() {
         size={sizes.smallIcon}
         color={colors.onPrimaryContainer}
       />
-      <View accessible style={styles.text}>
-        <AppText variant="caption" weight="semibold">
-          Prompter active
-        </AppText>
-        <AppText
-          variant="caption"
-          color="onSurfaceVariant"
-          direction="ltr"
-          numberOfLines={1}
-        >
-          {getDisplayTitle(script)}
-        </AppText>
-      </View>
+      <StatusText
+        status="Prompter active"
+        subject={getDisplayTitle(script)}
+        style={styles.text}
+      />
       <Button
         label="Close"
         accessibilityLabel="Close prompter"
@@ -56,5 +48,5 @@ const styles = StyleSheet.create({
     paddingLeft: 14,
     borderRadius: radii.field,
   },
-  text: { flex: 1, paddingLeft: 10, paddingVertical: spacing.xs },
+  text: { paddingLeft: 10 },
 });

@@ -1,9 +1,9 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import X from 'lucide-react-native/icons/x';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radii, sizes, spacing } from '../../constants/layout';
 import { useTheme } from '../../theme';
-import { AppText, EntranceView, IconButton } from '../ui';
+import { EntranceView, IconButton, StatusText } from '../ui';
 
 interface Props {
   fileName: string;
@@ -17,20 +17,12 @@ export default function WavExportResult({ fileName, onDismiss }: Props) {
       style={[styles.row, { backgroundColor: colors.primaryContainer }]}
     >
       <CircleCheck size={sizes.icon} color={colors.onPrimaryContainer} />
-      <View accessible style={styles.text}>
-        <AppText variant="caption" weight="semibold">
-          Saved to Downloads
-        </AppText>
-        <AppText
-          variant="caption"
-          color="onSurfaceVariant"
-          direction="ltr"
-          numberOfLines={1}
-          ellipsizeMode="middle"
-        >
-          {fileName}
-        </AppText>
-      </View>
+      <StatusText
+        status="Saved to Downloads"
+        subject={fileName}
+        ellipsizeMode="middle"
+        style={styles.text}
+      />
       <IconButton
         icon={X}
         iconSize={sizes.smallIcon}
@@ -50,5 +42,5 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.md,
     borderRadius: radii.card,
   },
-  text: { flex: 1, paddingLeft: spacing.sm, paddingVertical: spacing.xs },
+  text: { paddingLeft: spacing.sm },
 });

@@ -14,7 +14,10 @@ interface Props extends TextProps {
 }
 
 // Android takes a paragraph's direction from its first strong character.
-const RIGHT_TO_LEFT_MARK = '\u200F';
+const DIRECTION_MARKS: Record<TextDirection, string> = {
+  ltr: '\u200E',
+  rtl: '\u200F',
+};
 
 export default function AppText({
   variant = 'body',
@@ -41,7 +44,7 @@ export default function AppText({
         style,
       ]}
     >
-      {direction === 'rtl' && RIGHT_TO_LEFT_MARK}
+      {direction && DIRECTION_MARKS[direction]}
       {children}
     </Text>
   );

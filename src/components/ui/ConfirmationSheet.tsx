@@ -1,9 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/layout';
 import AppText from './AppText';
-import Button from './Button';
 import ModalSheet from './ModalSheet';
+import SheetActions from './SheetActions';
 
 interface Props {
   isVisible: boolean;
@@ -26,31 +26,19 @@ export default function ConfirmationSheet({
 }: Props) {
   return (
     <ModalSheet isVisible={isVisible} title={title} onClose={onClose}>
-      <AppText color="onSurfaceVariant">{message}</AppText>
-      <View style={styles.buttons}>
-        <Button
-          label="Cancel"
-          variant="secondary"
-          onPress={onClose}
-          style={styles.button}
-        />
-        <Button
-          label={confirmLabel}
-          icon={confirmIcon}
-          onPress={onConfirm}
-          style={styles.button}
-        />
-      </View>
+      <AppText color="onSurfaceVariant" style={styles.message}>
+        {message}
+      </AppText>
+      <SheetActions
+        confirmLabel={confirmLabel}
+        confirmIcon={confirmIcon}
+        onConfirm={onConfirm}
+        onCancel={onClose}
+      />
     </ModalSheet>
   );
 }
 
 const styles = StyleSheet.create({
-  buttons: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: spacing.sm,
-    marginTop: spacing.sm,
-  },
-  button: { flexGrow: 1, minWidth: '48%' },
+  message: { marginBottom: spacing.sm },
 });

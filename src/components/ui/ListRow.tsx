@@ -15,7 +15,6 @@ interface Props {
   /** Makes the row a radio option, with a check mark while true. */
   isSelected?: boolean;
   onPress?: () => void;
-  disabled?: boolean;
 }
 
 export default function ListRow({
@@ -25,7 +24,6 @@ export default function ListRow({
   trailingIcon: TrailingIcon,
   isSelected,
   onPress,
-  disabled = false,
 }: Props) {
   const { colors } = useTheme();
   const content = (
@@ -38,11 +36,9 @@ export default function ListRow({
         </View>
       )}
       <View style={styles.text}>
-        <AppText variant="label" direction="ltr">
-          {title}
-        </AppText>
+        <AppText variant="label">{title}</AppText>
         {subtitle !== undefined && (
-          <AppText variant="caption" color="onSurfaceVariant" direction="ltr">
+          <AppText variant="caption" color="onSurfaceVariant">
             {subtitle}
           </AppText>
         )}
@@ -69,7 +65,6 @@ export default function ListRow({
       aria-checked={isSelected}
       accessibilityLabel={title}
       accessibilityHint={subtitle}
-      disabled={disabled}
       onPress={() => onPress()}
       style={styles.row}
     >

@@ -1,23 +1,25 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import type { TextDirection } from '../../types/text';
 import SheetSurface, { SHEET_EXIT_DURATION_MS } from './SheetSurface';
 
 interface Props {
   isVisible: boolean;
   title: string;
+  /** Set when `title` is the user's text. */
+  titleDirection?: TextDirection;
   /** Called for a downward drag, a tap on the backdrop and Android Back. */
   onClose: () => void;
-  /** Called once the sheet's window exists, which is when a field in it can take focus. */
-  onShow?: () => void;
   /** Removes the horizontal padding, for `ListRow` content. */
   isFullBleed?: boolean;
   /** Mounted only while the sheet is on screen, which includes its exit animation. */
   children: ReactNode;
 }
 
-export default function ModalSheet({ onShow, ...surfaceProps }: Props) {
-  const { isVisible, onClose } = surfaceProps;
+export default function ModalSheet(props: Props) {
+  const { isVisible, onClose } = props;
   const [isMounted, setIsMounted] = useState(isVisible);
   if (isVisible && !isMounted) {
     setIsMounted(true);
@@ -42,11 +44,12 @@ export default function ModalSheet({ onShow, ...surfaceProps }: Props) {
       navigationBarTranslucent
       hardwareAccelerated
       onRequestClose={onClose}
-      onShow={onShow}
     >
-      {/* A modal is a separate Android window, outside the app's gesture root. */}
+      {/* A modal is a separate Android window, with its own gesture root and insets. */}
       <GestureHandlerRootView>
-        <SheetSurface {...surfaceProps} />
+        <SafeAreaProvider>
+          <SheetSurface {...props} />
+        </SafeAreaProvider>
       </GestureHandlerRootView>
     </Modal>
   );

@@ -18,12 +18,14 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { radii, sizes, spacing } from '../../constants/layout';
 import { useBottomInsetStyle } from '../../hooks/useBottomInsetStyle';
 import { useTheme } from '../../theme';
+import type { TextDirection } from '../../types/text';
 import AppText from './AppText';
 import ToastHost from './ToastHost';
 
 interface Props {
   isVisible: boolean;
   title: string;
+  titleDirection?: TextDirection;
   onClose: () => void;
   isFullBleed?: boolean;
   children: ReactNode;
@@ -39,6 +41,7 @@ const DISMISS_VELOCITY = 800;
 export default function SheetSurface({
   isVisible,
   title,
+  titleDirection,
   onClose,
   isFullBleed = false,
   children,
@@ -126,7 +129,12 @@ export default function SheetSurface({
                 { backgroundColor: colors.onSurfaceVariant },
               ]}
             />
-            <AppText role="heading" variant="title" numberOfLines={3}>
+            <AppText
+              role="heading"
+              variant="title"
+              direction={titleDirection}
+              numberOfLines={3}
+            >
               {title}
             </AppText>
           </View>
@@ -155,8 +163,16 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
   },
   toastArea: { flex: 1, zIndex: 1, pointerEvents: 'box-none' },
-  // Rests on the panel, and overlaps it when the panel fills the screen.
-  toast: { marginTop: 'auto' },
+  // Rests on the panel, and overlaps it when the panel fills the screen. The position is
+  // absolute because Yoga would otherwise clip the text to the height of `toastArea`.
+  toast: {
+    position: 'absolute',
+    top: 0,
+    width: '100%',
+    minHeight: '100%',
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
   panel: {
     flexShrink: 1,
     borderTopLeftRadius: radii.sheet,

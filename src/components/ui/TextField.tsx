@@ -6,7 +6,7 @@ import { radii, sizes, spacing } from '../../constants/layout';
 import { fonts, typography, useTheme } from '../../theme';
 import IconButton from './IconButton';
 
-interface Props extends TextInputProps {
+interface Props extends Omit<TextInputProps, 'style'> {
   accessibilityLabel: string;
   value: string;
   onChangeText: (text: string) => void;
@@ -21,7 +21,6 @@ export default function TextField({
   accessibilityLabel,
   clearLabel,
   icon: Icon,
-  style,
   ...inputProps
 }: Props) {
   const { colors } = useTheme();
@@ -33,7 +32,7 @@ export default function TextField({
         disableFullscreenUI
         cursorColor={colors.primary}
         placeholderTextColor={colors.onSurfaceVariant}
-        style={[styles.input, { color: colors.onSurface }, style]}
+        style={[styles.input, { color: colors.onSurface }]}
         {...inputProps}
       />
       {inputProps.value !== '' && (
