@@ -4,6 +4,7 @@ import {
   AUDIO_FOCUS_ERROR_CODE,
   NO_ENGINE_ERROR_CODE,
 } from '../../src/constants/speech';
+import { UtteranceQueue } from '../../src/speech/UtteranceQueue';
 
 const javaSource = readFileSync(
   require.resolve('react-native-tts/android/src/main/java/net/no_mad/tts/TextToSpeechModule.java'),
@@ -31,11 +32,37 @@ function captureEvents(eventName, payload) {
   return events;
 }
 
+function setNativeVoices(...ids) {
+  nativeModule.voices.mockResolvedValue(
+    ids.map(id => ({ id, language: 'en-US' })),
+  );
+}
+
+function setDefaultEngine(name) {
+  nativeModule.engines.mockResolvedValue([
+    { name: 'com.example.unused', default: false },
+    { name, default: true },
+  ]);
+}
+
+function recoverOnReconnection() {
+  nativeModule.setDefaultEngine.mockImplementation(async () => {
+    nativeModule.getInitStatus.mockResolvedValue('success');
+    setNativeVoices('recovered');
+  });
+}
+
+async function listVoiceIds() {
+  const voices = await createTtsSpeechEngine().listVoices();
+  return voices.map(voice => voice.id);
+}
+
 beforeEach(() => {
   Object.values(nativeModule).forEach(method =>
     method.mockReset().mockResolvedValue('success'),
   );
-  nativeModule.voices.mockResolvedValue([]);
+  setNativeVoices('voice-id');
+  setDefaultEngine('com.example.default');
 });
 
 afterEach(() => jest.useRealTimers());
@@ -65,6 +92,7 @@ describe('listVoices', () => {
   });
 
   test('rejects with the library’s code when there is no engine', async () => {
+    nativeModule.engines.mockResolvedValue([]);
     nativeModule.getInitStatus.mockRejectedValue({ code: 'no_engine' });
     await expect(createTtsSpeechEngine().listVoices()).rejects.toEqual({
       code: NO_ENGINE_ERROR_CODE,
@@ -74,24 +102,75 @@ describe('listVoices', () => {
   test('rejects when the engine never initializes', async () => {
     jest.useFakeTimers();
     nativeModule.getInitStatus.mockReturnValue(new Promise(() => {}));
-    const voices = createTtsSpeechEngine().listVoices();
-    jest.advanceTimersByTime(10_000);
-    await expect(voices).rejects.toThrow('not ready after 10000 ms');
+    const outcome = listVoiceIds().catch(error => error.message);
+    await jest.runAllTimersAsync();
+    expect(await outcome).toContain('not ready after 10000 ms');
   });
 
-  test('reconnects to the default engine once after the installer', async () => {
-    nativeModule.engines.mockResolvedValue([
-      { name: 'com.example.other', default: false },
-      { name: 'com.example.default', default: true },
-    ]);
+  test('omits an alias that lets the engine choose the voice', async () => {
+    setNativeVoices('en-US-language', 'en-us-x-iol-network');
+    expect(await listVoiceIds()).toEqual(['en-us-x-iol-network']);
+  });
+
+  test('keeps the only voice of a locale, whatever its id', async () => {
+    setNativeVoices('en-US-language');
+    expect(await listVoiceIds()).toEqual(['en-US-language']);
+  });
+});
+
+describe('reconnection', () => {
+  test('does not replace a working connection', async () => {
     const engine = createTtsSpeechEngine();
     await engine.listVoices();
+    await engine.listVoices();
+    expect(nativeModule.setDefaultEngine).not.toHaveBeenCalled();
+  });
+
+  test('happens once after the installer', async () => {
+    const engine = createTtsSpeechEngine();
     await engine.openVoiceInstaller();
     await engine.listVoices();
     await engine.listVoices();
     expect(nativeModule.setDefaultEngine.mock.calls).toEqual([
       ['com.example.default'],
     ]);
+  });
+
+  test('restores the voices of an engine that died', async () => {
+    setNativeVoices();
+    recoverOnReconnection();
+    expect(await listVoiceIds()).toEqual(['recovered']);
+  });
+
+  test('finds an engine that was installed after the app started', async () => {
+    nativeModule.getInitStatus.mockRejectedValue({ code: 'no_engine' });
+    recoverOnReconnection();
+    expect(await listVoiceIds()).toEqual(['recovered']);
+  });
+
+  test('follows a change of the default engine', async () => {
+    const engine = createTtsSpeechEngine();
+    await engine.listVoices();
+    setDefaultEngine('com.example.second');
+    await engine.listVoices();
+    expect(nativeModule.setDefaultEngine.mock.calls).toEqual([
+      ['com.example.second'],
+    ]);
+  });
+
+  test('sends no text to the default voice of the new connection', async () => {
+    const engine = createTtsSpeechEngine();
+    await new UtteranceQueue(engine, jest.fn()).startRequest({
+      chunks: Array(5).fill({ text: 'Yes.', startIndex: 0 }),
+      chunkIndex: 0,
+      textOffset: 0,
+      options: { voiceId: 'voice-id', pitch: 1, rate: 1 },
+    });
+    nativeModule.speak.mockClear();
+    setNativeVoices();
+    await engine.listVoices();
+    DeviceEventEmitter.emit('tts-finish', { utteranceId: '0' });
+    expect(nativeModule.speak).not.toHaveBeenCalled();
   });
 });
 

@@ -1,6 +1,7 @@
-import Tts from 'react-native-tts';
+import Tts, { type Voice as TtsVoice } from 'react-native-tts';
 import type { SpeechEngine, SpeechEvent } from '../types/speech';
 import type { Listener, Unsubscribe } from '../types/subscription';
+import { EventEmitter } from '../utils/EventEmitter';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 
@@ -18,12 +19,24 @@ function waitForConnection(connection: Promise<unknown>): Promise<unknown> {
   });
 }
 
-/** An engine may list newly installed voices only to a new connection. */
-async function reconnectEngine(): Promise<void> {
-  const defaultEngine = (await Tts.engines()).find(engine => engine.default);
-  if (defaultEngine) {
-    await waitForConnection(Tts.setDefaultEngine(defaultEngine.name));
-  }
+async function readVoices(): Promise<TtsVoice[]> {
+  await waitForConnection(Tts.getInitStatus());
+  return Tts.voices();
+}
+
+async function getDefaultEngineName(): Promise<string | null> {
+  return (await Tts.engines()).find(engine => engine.default)?.name ?? null;
+}
+
+/**
+ * Google's engine lists an alias for each locale, such as "en-US-language". It is marked offline,
+ * but lets the engine choose among the locale's other voices, which include network voices.
+ */
+function removeAliasVoices(voices: TtsVoice[]): TtsVoice[] {
+  const isAlias = ({ id, language }: TtsVoice): boolean =>
+    id.endsWith('-language') &&
+    voices.some(other => other.language === language && other.id !== id);
+  return voices.filter(voice => !isAlias(voice));
 }
 
 function subscribeToEvents(listener: Listener<SpeechEvent>): Unsubscribe {
@@ -48,18 +61,41 @@ function subscribeToEvents(listener: Listener<SpeechEvent>): Unsubscribe {
   return () => subscriptions.forEach(subscription => subscription.remove());
 }
 
-/** Depends on patches/react-native-tts for utterance ids, locale tags and audio focus. */
+/** Depends on patches/react-native-tts for utterance ids, locale tags, audio focus and reconnection. */
 export function createTtsSpeechEngine(): SpeechEngine {
+  const reconnectionEvents = new EventEmitter<SpeechEvent>();
+  let previousEngineName: string | null = null;
   let wasInstallerOpened = false;
+
+  async function reconnectEngine(engineName: string): Promise<void> {
+    // Playback must stop: a new connection starts with the default voice, which may use the network.
+    reconnectionEvents.emit({ type: 'audioFocusLoss' });
+    await waitForConnection(Tts.setDefaultEngine(engineName));
+  }
+
+  async function readDefaultEngineVoices(): Promise<TtsVoice[]> {
+    const engineName = await getDefaultEngineName();
+    const hasEngineChanged =
+      previousEngineName !== null && previousEngineName !== engineName;
+    // An engine may list newly installed voices only to a new connection.
+    const isConnectionStale = hasEngineChanged || wasInstallerOpened;
+    previousEngineName = engineName;
+    wasInstallerOpened = false;
+
+    // The library never reconnects: it keeps rejecting, or lists no voices once the engine has died.
+    const voices = isConnectionStale ? [] : await readVoices().catch(() => []);
+    if (voices.length > 0) {
+      return voices;
+    }
+    if (engineName !== null) {
+      await reconnectEngine(engineName);
+    }
+    return readVoices();
+  }
 
   return {
     async listVoices() {
-      await waitForConnection(Tts.getInitStatus());
-      if (wasInstallerOpened) {
-        wasInstallerOpened = false;
-        await reconnectEngine();
-      }
-      return (await Tts.voices()).map(voice => ({
+      return removeAliasVoices(await readDefaultEngineVoices()).map(voice => ({
         id: voice.id,
         locale: voice.language,
         quality: voice.quality,
@@ -93,6 +129,12 @@ export function createTtsSpeechEngine(): SpeechEngine {
       wasInstallerOpened = true;
     },
 
-    subscribe: subscribeToEvents,
+    subscribe(listener) {
+      const unsubscribers = [
+        subscribeToEvents(listener),
+        reconnectionEvents.subscribe(listener),
+      ];
+      return () => unsubscribers.forEach(unsubscribe => unsubscribe());
+    },
   };
 }
