@@ -60,9 +60,13 @@ export class FakeAudioExporter implements AudioExporter {
     outputPath: string,
     onProgress: Listener<number>,
   ): Promise<void> {
-    if (!this.voice || text.length >= ENGINE_INPUT_LIMIT) {
-      throw new Error(
-        `Invalid request: isOpen=${this.isOpen}, text.length=${text.length}.`,
+    if (!this.voice || this.openErrorCode) {
+      throw new ExportError('engine_unavailable', 'No voice is selected.');
+    }
+    if (text.length >= ENGINE_INPUT_LIMIT) {
+      throw new ExportError(
+        'synthesis_failed',
+        `text.length=${text.length} is not below ${ENGINE_INPUT_LIMIT}.`,
       );
     }
     this.requests.push({ text, ...this.voice });
