@@ -1,11 +1,10 @@
 import type { RuntimePermissions } from '../../src/types/system';
 
 export class FakeRuntimePermissions implements RuntimePermissions {
-  isNotificationGranted = true;
   isStorageGranted = true;
 
   async requestNotificationPermission(): Promise<boolean> {
-    return this.isNotificationGranted;
+    return true;
   }
 
   async requestStoragePermission(): Promise<boolean> {
