@@ -38,6 +38,17 @@ describe('DraftManager', () => {
     expect(drafts.openDraft(null).getState().body).toBe('Hello');
   });
 
+  test('resumes a draft whose edit was reverted during its write', async () => {
+    const { database, draft, drafts, script } =
+      await createDraftFixture('Hello everyone');
+    database.executeBatch = () => new Promise(() => {});
+    draft.setBody('Hello');
+    await jest.advanceTimersByTimeAsync(500);
+    draft.setBody('Hello everyone');
+
+    expect(drafts.openDraft(script.id).getState().body).toBe('Hello everyone');
+  });
+
   test('reads the script again when the earlier draft had nothing unsaved', async () => {
     const { drafts, script, scripts } = await createDraftFixture('Hello');
     await scripts.updateScript(script.id, { customTitle: 'Take 2' });
@@ -47,14 +58,18 @@ describe('DraftManager', () => {
     expect(draft.getState().customTitle).toBe('Take 2');
   });
 
-  test('records a new script as open from its first save until it is closed', async () => {
+  test('records a new script as open at its first save', async () => {
     const { draft, drafts, preferences, scripts } = await createDraftFixture();
     draft.setBody('Hello');
     await drafts.flushDrafts();
     const [{ id }] = await scripts.listScripts();
     expect(preferences.getState().app.lastOpenedScriptId).toBe(id);
+  });
 
+  test('records no script as open once its draft is closed', async () => {
+    const { draft, drafts, preferences } = await createDraftFixture('Hello');
     await drafts.closeDraft(draft);
+
     expect(preferences.getState().app.lastOpenedScriptId).toBeNull();
   });
 

@@ -5,12 +5,15 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 describe('ScriptDraft', () => {
-  test('creates the script at the first save of non-blank text', async () => {
+  test('creates no script for blank text', async () => {
     const { draft, readStoredBodies } = await createDraftFixture();
     draft.setBody(' \n');
     await draft.flushChanges();
     expect(await readStoredBodies()).toEqual([]);
+  });
 
+  test('creates the script at the first save', async () => {
+    const { draft, readStoredBodies } = await createDraftFixture();
     draft.setBody('Hello');
     await jest.advanceTimersByTimeAsync(500);
     expect(await readStoredBodies()).toEqual(['Hello']);

@@ -69,12 +69,13 @@ export class ScriptDraft extends Store<DraftState> {
     this.applyEdit({ ...this.getState(), language });
   }
 
-  /** True also for an emptied body, although that is never written. */
+  /**
+   * True also for an emptied body, although that is never written, and for an edit that restores
+   * the saved text while a write of other text is in progress.
+   */
   hasUnsavedEdits(): boolean {
-    return (
-      this.getState().body !== this.savedContent.body ||
-      this.hasPendingChanges()
-    );
+    const { body, saveStatus } = this.getState();
+    return saveStatus !== 'saved' || body !== this.savedContent.body;
   }
 
   /** Saves now, including edits made meanwhile. Resolves to false when a write fails. */
