@@ -67,6 +67,11 @@ describe('remapCharacterIndex', () => {
       'Yes.\nYes.\n|Yes.\nGo.',
     ],
     [
+      'line breaks added inside every sentence',
+      'Welcome back to the channel. Today we look at |three cameras (from $200) and pick the best one for you.',
+      'Welcome back\nto the\nchannel. Today\nwe look\nat |three\ncameras (from\n$200) and\npick the\nbest one\nfor you.',
+    ],
+    [
       'a repeated sentence with edits on both sides',
       'Yes. Yes. |Yes. Yes.',
       'Ready? Yes. Yes. |Yes. Yes. Go.',

@@ -17,10 +17,20 @@ const CONTEXT_LENGTH = 1000;
 /** Fraction of its characters that an edited sentence keeps to count as the same one. */
 const MIN_RETAINED_FRACTION = 0.5;
 
-/** Returns -1 unless `excerpt` occurs exactly once. */
+const REGEXP_SYNTAX_PATTERN = /[\\^$.*+?()[\]{}|]/g;
+
+/** Returns -1 unless `excerpt` occurs exactly once, with any spacing and line breaks. */
 function findOnlyOccurrence(text: string, excerpt: string): number {
-  const index = text.indexOf(excerpt);
-  return index === -1 || text.includes(excerpt, index + 1) ? -1 : index;
+  const source = excerpt
+    .replace(REGEXP_SYNTAX_PATTERN, '\\$&')
+    .replace(/\s+/g, '\\s+');
+  const pattern = new RegExp(source, 'g');
+  const match = pattern.exec(text);
+  if (match === null) {
+    return -1;
+  }
+  pattern.lastIndex = match.index + 1;
+  return pattern.test(text) ? -1 : match.index;
 }
 
 function splitWords(sentence: string): string[] {
@@ -141,7 +151,7 @@ export function remapCharacterIndex(
     characterIndex + EXCERPT_LENGTH,
   );
   const isDistinctive =
-    excerpt.length === EXCERPT_LENGTH &&
+    excerpt.trimStart().length === EXCERPT_LENGTH &&
     findOnlyOccurrence(previousBody, excerpt) !== -1;
   const excerptIndex = isDistinctive
     ? findOnlyOccurrence(nextBody, excerpt)
