@@ -10,12 +10,12 @@ beforeEach(() => {
 });
 
 describe('copyScript', () => {
-  it('copies the body unchanged', async () => {
+  test('copies the body unchanged', async () => {
     await fixture.scriptSharer.copyScript(SCRIPT);
     expect(fixture.clipboard.text).toBe(SCRIPT.body);
   });
 
-  it('reports a clipboard failure', async () => {
+  test('reports a clipboard failure', async () => {
     fixture.clipboard.failWrites = true;
     await fixture.scriptSharer.copyScript(SCRIPT);
     expect(fixture.getToastText()).toMatch(/Couldn’t copy/);
@@ -23,14 +23,14 @@ describe('copyScript', () => {
 });
 
 describe('saveText', () => {
-  it('writes the body unchanged as UTF-8', async () => {
+  test('writes the body unchanged as UTF-8', async () => {
     await fixture.scriptSharer.saveText(SCRIPT);
     expect(fixture.fileStorage.publishedFiles.get(FIRST_URI)).toEqual(
       new TextEncoder().encode(SCRIPT.body),
     );
   });
 
-  it('numbers later copies from 2', async () => {
+  test('numbers later copies from 2', async () => {
     await fixture.scriptSharer.saveText(SCRIPT);
     await fixture.scriptSharer.saveText(SCRIPT);
     await fixture.scriptSharer.saveText(SCRIPT);
@@ -41,14 +41,14 @@ describe('saveText', () => {
     ]);
   });
 
-  it('names the file that was written after a collision with an earlier install', async () => {
+  test('names the file that was written after a collision with an earlier install', async () => {
     fixture.fileStorage.publishedFiles.set(FIRST_URI, new Uint8Array());
     fixture.fileStorage.unlistedUris.add(FIRST_URI);
     await fixture.scriptSharer.saveText(SCRIPT);
     expect(fixture.getToastText()).toContain('Q3_ launch (1).txt');
   });
 
-  it('saves once after a double tap', async () => {
+  test('saves once after a double tap', async () => {
     await Promise.all([
       fixture.scriptSharer.saveText(SCRIPT),
       fixture.scriptSharer.saveText(SCRIPT),
@@ -56,13 +56,13 @@ describe('saveText', () => {
     expect(fixture.listAllPaths()).toEqual([FIRST_URI]);
   });
 
-  it('explains a refused permission', async () => {
+  test('explains a refused permission', async () => {
     fixture.permissions.isStorageGranted = false;
     await fixture.scriptSharer.saveText(SCRIPT);
     expect(fixture.getToastText()).toMatch(/needs storage access/);
   });
 
-  it.each([
+  test.each([
     'createTemporaryDirectory',
     'writeText',
     'listPublishedNames',
@@ -77,7 +77,7 @@ describe('saveText', () => {
 });
 
 describe('printScript', () => {
-  it('opens one job, named like a file, after a double tap', async () => {
+  test('opens one job, named like a file, after a double tap', async () => {
     await Promise.all([
       fixture.scriptSharer.printScript(SCRIPT),
       fixture.scriptSharer.printScript(SCRIPT),
@@ -85,12 +85,12 @@ describe('printScript', () => {
     expect(fixture.printer.jobs).toMatchObject([{ jobName: 'Q3_ launch' }]);
   });
 
-  it('claims no success', async () => {
+  test('claims no success', async () => {
     await fixture.scriptSharer.printScript(SCRIPT);
     expect(fixture.getToastText()).toBeUndefined();
   });
 
-  it('reports a dialog that does not open', async () => {
+  test('reports a dialog that does not open', async () => {
     fixture.printer.failPrinting = true;
     await fixture.scriptSharer.printScript(SCRIPT);
     expect(fixture.getToastText()).toMatch(/Couldn’t open the print preview/);

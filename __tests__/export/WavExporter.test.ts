@@ -33,25 +33,25 @@ afterEach(() => {
 });
 
 describe('a successful export', () => {
-  it('leaves only a file named after the title and time', async () => {
+  test('leaves only a file named after the title and time', async () => {
     await fixture.wavExporter.exportWav(createExportRequest(3));
     expect(fixture.listAllPaths()).toEqual([EXPECTED_URI]);
   });
 
-  it('holds the samples of every chunk in order', async () => {
+  test('holds the samples of every chunk in order', async () => {
     expect(
       await exportOutputs(3, [buildFile(1), buildFile(2, 3), buildFile(4)]),
     ).toEqual(buildFile(1, 2, 3, 4));
   });
 
-  it('uses the requested voice, pitch and rate', async () => {
+  test('uses the requested voice, pitch and rate', async () => {
     await fixture.wavExporter.exportWav(createExportRequest());
     expect(fixture.audioExporter.requests).toMatchObject([
       { voiceId: 'en-us-local', pitch: 1.3, rate: 0.8 },
     ]);
   });
 
-  it('numbers a second export within the same minute', async () => {
+  test('numbers a second export within the same minute', async () => {
     await fixture.wavExporter.exportWav(createExportRequest());
     await fixture.wavExporter.exportWav(createExportRequest());
     expect(fixture.listAllPaths()).toEqual([
@@ -60,7 +60,7 @@ describe('a successful export', () => {
     ]);
   });
 
-  it('ignores a second request while it runs', async () => {
+  test('ignores a second request while it runs', async () => {
     const request = createExportRequest();
     await Promise.all([
       fixture.wavExporter.exportWav(request),
@@ -69,14 +69,14 @@ describe('a successful export', () => {
     expect(fixture.listAllPaths()).toEqual([EXPECTED_URI]);
   });
 
-  it('keeps the screen on only while it runs', async () => {
+  test('keeps the screen on only while it runs', async () => {
     const completion = fixture.wavExporter.exportWav(createExportRequest());
     expect(fixture.appWindow.isScreenKeptOn).toBe(true);
     await completion;
     expect(fixture.appWindow.isScreenKeptOn).toBe(false);
   });
 
-  it('reports rising progress within a single chunk', async () => {
+  test('reports rising progress within a single chunk', async () => {
     const percents: number[] = [];
     fixture.wavExporter.subscribe(
       state => state.status === 'running' && percents.push(state.percent),
@@ -96,13 +96,13 @@ describe('a successful export', () => {
 });
 
 describe('irregular engine output', () => {
-  it('synthesizes a chunk in another format again', async () => {
+  test('synthesizes a chunk in another format again', async () => {
     expect(
       await exportOutputs(2, [buildFile(1), OTHER_FORMAT_FILE, buildFile(2)]),
     ).toEqual(buildFile(1, 2));
   });
 
-  it('synthesizes the first chunk again when it is the outlier', async () => {
+  test('synthesizes the first chunk again when it is the outlier', async () => {
     expect(
       await exportOutputs(2, [
         OTHER_FORMAT_FILE,
@@ -113,7 +113,7 @@ describe('irregular engine output', () => {
     ).toEqual(buildFile(1, 2));
   });
 
-  it('fails when the second attempt also has another format', async () => {
+  test('fails when the second attempt also has another format', async () => {
     await exportOutputs(3, [
       buildFile(1),
       buildFile(2),
@@ -124,13 +124,13 @@ describe('irregular engine output', () => {
     expect(fixture.listAllPaths()).toEqual([]);
   });
 
-  it('synthesizes an empty chunk again', async () => {
+  test('synthesizes an empty chunk again', async () => {
     expect(await exportOutputs(1, [EMPTY_FILE, buildFile(1)])).toEqual(
       buildFile(1),
     );
   });
 
-  it('skips a silent chunk that has no words', async () => {
+  test('skips a silent chunk that has no words', async () => {
     const request = createExportRequest();
     fixture.audioExporter.queuedOutputs = [
       buildFile(1),
@@ -147,13 +147,13 @@ describe('irregular engine output', () => {
     );
   });
 
-  it('fails instead of omitting words that stay silent', async () => {
+  test('fails instead of omitting words that stay silent', async () => {
     await exportOutputs(2, [buildFile(1), EMPTY_FILE, EMPTY_FILE]);
     expect(fixture.getToastText()).toMatch(/made no sound/);
     expect(fixture.listAllPaths()).toEqual([]);
   });
 
-  it('fails for a script with nothing to speak', async () => {
+  test('fails for a script with nothing to speak', async () => {
     await fixture.wavExporter.exportWav({
       ...createExportRequest(),
       body: '* * *',
@@ -161,14 +161,14 @@ describe('irregular engine output', () => {
     expect(fixture.getToastText()).toMatch(/made no sound/);
   });
 
-  it('fails when a chunk is not a WAV file', async () => {
+  test('fails when a chunk is not a WAV file', async () => {
     await exportOutputs(1, [new Uint8Array(100)]);
     expect(fixture.getToastText()).toMatch(/can’t be saved/);
   });
 });
 
 describe('failure messages', () => {
-  it.each([
+  test.each([
     ['engine_unavailable', /engine didn’t start/],
     ['voice_unavailable', /isn’t available offline/],
   ] as const)('explains %s', async (code, expectedMessage) => {
@@ -177,27 +177,27 @@ describe('failure messages', () => {
     expect(fixture.getToastText()).toMatch(expectedMessage);
   });
 
-  it('explains a write to a full disk', async () => {
+  test('explains a write to a full disk', async () => {
     fixture.fileStorage.failWrites = true;
     await fixture.wavExporter.exportWav(createExportRequest());
     expect(fixture.getToastText()).toMatch(/Not enough storage/);
   });
 
-  it('explains a refused permission before any synthesis', async () => {
+  test('explains a refused permission before any synthesis', async () => {
     fixture.permissions.isStorageGranted = false;
     await fixture.wavExporter.exportWav(createExportRequest());
     expect(fixture.getToastText()).toMatch(/needs storage access/);
     expect(fixture.audioExporter.requests).toEqual([]);
   });
 
-  it('refuses after one chunk when the rest cannot fit on the phone', async () => {
+  test('refuses after one chunk when the rest cannot fit on the phone', async () => {
     fixture.fileStorage.freeByteCount = 1_000_000;
     await fixture.wavExporter.exportWav(createExportRequest(10));
     expect(fixture.getToastText()).toMatch(/Not enough storage/);
     expect(fixture.audioExporter.requests).toHaveLength(1);
   });
 
-  it('refuses after one chunk when the file would exceed 4 GB', async () => {
+  test('refuses after one chunk when the file would exceed 4 GB', async () => {
     await exportOutputs(100, [buildWavFile(new Uint8Array(44_000_000))]);
     expect(fixture.getToastText()).toMatch(/Too long for one .wav file/);
     expect(fixture.audioExporter.requests).toHaveLength(1);
@@ -205,14 +205,14 @@ describe('failure messages', () => {
 });
 
 describe('removeTemporaryFiles', () => {
-  it('spares the files of a running export', async () => {
+  test('spares the files of a running export', async () => {
     fixture.audioExporter.beforeOperation = () =>
       fixture.wavExporter.removeTemporaryFiles();
     await fixture.wavExporter.exportWav(createExportRequest(2));
     expect(fixture.listAllPaths()).toEqual([EXPECTED_URI]);
   });
 
-  it('logs a storage error instead of rejecting', async () => {
+  test('logs a storage error instead of rejecting', async () => {
     const warn = jest.spyOn(console, 'warn').mockImplementation();
     fixture.fileStorage.beforeOperation = () =>
       Promise.reject(new Error('EIO'));

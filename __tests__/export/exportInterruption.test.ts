@@ -61,7 +61,7 @@ const NO_HELD_RESOURCES = {
 afterEach(() => jest.restoreAllMocks());
 
 describe('an interrupted export', () => {
-  it('leaves nothing behind after a failure at any step before the cleanup', async () => {
+  test('leaves nothing behind after a failure at any step before the cleanup', async () => {
     for (const [stepIndex, stepName] of (await listStepNames())
       .slice(0, -1)
       .entries()) {
@@ -74,7 +74,7 @@ describe('an interrupted export', () => {
     }
   });
 
-  it('leaves nothing behind after a cancellation at any step', async () => {
+  test('leaves nothing behind after a cancellation at any step', async () => {
     for (const [stepIndex, stepName] of (await listStepNames()).entries()) {
       expect(
         await interruptAtStep(stepIndex, ({ wavExporter }) =>
@@ -89,7 +89,7 @@ describe('an interrupted export', () => {
     }
   });
 
-  it('still succeeds when only the cleanup fails', async () => {
+  test('still succeeds when only the cleanup fails', async () => {
     jest.spyOn(console, 'warn').mockImplementation();
     const cleanupIndex = (await listStepNames()).length - 1;
     expect(await interruptAtStep(cleanupIndex, injectFailure)).toMatchObject({
@@ -97,7 +97,7 @@ describe('an interrupted export', () => {
     });
   });
 
-  it('cancels without waiting for an engine that never answers', async () => {
+  test('cancels without waiting for an engine that never answers', async () => {
     const synthesisIndex = (await listStepNames()).indexOf('synthesizeToFile');
     const outcome = await interruptAtStep(
       synthesisIndex,
@@ -106,7 +106,7 @@ describe('an interrupted export', () => {
     expect(outcome).toMatchObject({ status: 'idle' });
   });
 
-  it('does not affect the next export', async () => {
+  test('does not affect the next export', async () => {
     const { wavExporter } = createExportFixture();
     const cancelledExport = wavExporter.exportWav(createExportRequest());
     wavExporter.cancelExport();

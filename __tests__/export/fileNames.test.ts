@@ -8,7 +8,7 @@ import {
 const FAMILY_EMOJI = '👨\u200D👩\u200D👧';
 
 describe('sanitizeFileName', () => {
-  it.each([
+  test.each([
     'Q3 review',
     'نشرة المساء',
     '你好，世界',
@@ -19,14 +19,14 @@ describe('sanitizeFileName', () => {
     expect(sanitizeFileName(title)).toBe(title);
   });
 
-  it.each([...'/\\:*?"<>|\0\t\n\x7F\x85\u2028', '\r\n', '\uD83D'])(
+  test.each([...'/\\:*?"<>|\0\t\n\x7F\x85\u2028', '\r\n', '\uD83D'])(
     'replaces %j with an underscore',
     character => {
       expect(sanitizeFileName(`a${character}b`)).toBe('a_b');
     },
   );
 
-  it.each([
+  test.each([
     ['../x', '_x'],
     ['.hidden', 'hidden'],
     ['\u200D . .hidden', 'hidden'],
@@ -35,24 +35,24 @@ describe('sanitizeFileName', () => {
     expect(sanitizeFileName(title)).toBe(expectedName);
   });
 
-  it.each(['', '...', '\u00A0 ', '\u200B\u200D\uFEFF'])(
+  test.each(['', '...', '\u00A0 ', '\u200B\u200D\uFEFF'])(
     'names %j Untitled',
     title => {
       expect(sanitizeFileName(title)).toBe('Untitled');
     },
   );
 
-  it('gives pasted text the name of clean text', () => {
+  test('gives pasted text the name of clean text', () => {
     expect(sanitizeFileName('\uFEFFCafe\u0301\u00A0o\u00ADpen\u202Eing')).toBe(
       'Café opening',
     );
   });
 
-  it('cuts 60 emoji to 200 bytes', () => {
+  test('cuts 60 emoji to 200 bytes', () => {
     expect(sanitizeFileName('😀'.repeat(60))).toBe('😀'.repeat(50));
   });
 
-  it('never cuts inside an emoji sequence', () => {
+  test('never cuts inside an emoji sequence', () => {
     expect(sanitizeFileName(`abcd${FAMILY_EMOJI.repeat(20)}`)).toBe(
       `abcd${FAMILY_EMOJI.repeat(10)}`,
     );
@@ -77,30 +77,30 @@ describe('sanitizeFileName', () => {
         { seed: 61, numRuns: 300 },
       );
 
-    it('returns at most 200 UTF-8 bytes', () => {
+    test('returns at most 200 UTF-8 bytes', () => {
       assertForNames(name =>
         expect(new TextEncoder().encode(name).length).toBeLessThanOrEqual(200),
       );
     });
 
-    it('returns no illegal character', () => {
+    test('returns no illegal character', () => {
       assertForNames(name =>
         expect(name).not.toMatch(/[\p{Cc}\p{Cs}"*/:<>?\\|]/u),
       );
     });
 
-    it('starts with a visible character other than a dot', () => {
+    test('starts with a visible character other than a dot', () => {
       assertForNames(name => expect(name).toMatch(/^[^.\s\u200B-\u200F]/));
     });
 
-    it('is idempotent', () => {
+    test('is idempotent', () => {
       assertForNames(name => expect(sanitizeFileName(name)).toBe(name));
     });
   });
 });
 
 describe('buildAudioBaseName', () => {
-  it('appends the zero-padded local date and time', () => {
+  test('appends the zero-padded local date and time', () => {
     expect(buildAudioBaseName('A/B', new Date(2026, 0, 5, 7, 3))).toBe(
       'A_B-20260105-0703',
     );
@@ -108,7 +108,7 @@ describe('buildAudioBaseName', () => {
 });
 
 describe('chooseUnusedName', () => {
-  it.each([
+  test.each([
     [['Talk.wav'], 'Talk.txt'],
     [['Talk.txt'], 'Talk (2).txt'],
     [['Talk.txt', 'Talk (2).txt', 'Talk (4).txt'], 'Talk (3).txt'],
@@ -116,7 +116,7 @@ describe('chooseUnusedName', () => {
     expect(chooseUnusedName('Talk', 'txt', existingNames)).toBe(expectedName);
   });
 
-  it('ignores case and Unicode normalization', () => {
+  test('ignores case and Unicode normalization', () => {
     expect(chooseUnusedName('Café', 'txt', ['CAFE\u0301.TXT'])).toBe(
       'Café (2).txt',
     );

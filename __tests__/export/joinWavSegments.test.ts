@@ -31,17 +31,17 @@ describe('joinWavSegments', () => {
     buildWavFile(Uint8Array.of(3, 4, 5, 6)),
   ];
 
-  it('writes all samples in order under one header', async () => {
+  test('writes all samples in order under one header', async () => {
     expect((await joinFiles(files)).output).toEqual(
       buildWavFile(Uint8Array.of(1, 2, 3, 4, 5, 6)),
     );
   });
 
-  it('removes the input files', async () => {
+  test('removes the input files', async () => {
     expect((await joinFiles(files)).fileCount).toBe(1);
   });
 
-  it('pads an odd data length once, at the end', async () => {
+  test('pads an odd data length once, at the end', async () => {
     const format = { ...SPEECH_FORMAT, bitsPerSample: 8 };
     const { output } = await joinFiles(
       [1, 2, 3].map(sample => buildWavFile(Uint8Array.of(sample), format)),
@@ -49,29 +49,30 @@ describe('joinWavSegments', () => {
     expect(output).toEqual(buildWavFile(Uint8Array.of(1, 2, 3), format));
   });
 
-  it.each([{ sampleRate: 16_000 }, { channelCount: 2 }, { bitsPerSample: 8 }])(
-    'rejects a segment that differs by %j',
-    async changes => {
-      const otherFile = buildWavFile(new Uint8Array(8), {
-        ...SPEECH_FORMAT,
-        ...changes,
-      });
-      await expect(joinFiles([...files, otherFile])).rejects.toMatchObject({
-        code: 'format_mismatch',
-      });
-    },
-  );
+  test.each([
+    { sampleRate: 16_000 },
+    { channelCount: 2 },
+    { bitsPerSample: 8 },
+  ])('rejects a segment that differs by %j', async changes => {
+    const otherFile = buildWavFile(new Uint8Array(8), {
+      ...SPEECH_FORMAT,
+      ...changes,
+    });
+    await expect(joinFiles([...files, otherFile])).rejects.toMatchObject({
+      code: 'format_mismatch',
+    });
+  });
 });
 
 describe('buildWavHeader', () => {
-  it('does not overflow the RIFF size at the maximum data length', () => {
+  test('does not overflow the RIFF size at the maximum data length', () => {
     const header = new DataView(
       buildWavHeader(SPEECH_FORMAT, MAX_DATA_LENGTH).buffer,
     );
     expect(header.getUint32(4, true)).toBeGreaterThan(MAX_DATA_LENGTH);
   });
 
-  it('throws above the maximum data length', () => {
+  test('throws above the maximum data length', () => {
     expect(() => buildWavHeader(SPEECH_FORMAT, MAX_DATA_LENGTH + 1)).toThrow(
       RangeError,
     );

@@ -16,7 +16,7 @@ const readDirections = (body: string) =>
   );
 
 describe('buildPrintHtml', () => {
-  it('keeps blank lines and indentation', () => {
+  test('keeps blank lines and indentation', () => {
     expect(readTexts(buildPrintHtml('Title', 'One\n\n  Two'), 'p')).toEqual([
       'One',
       '',
@@ -24,13 +24,13 @@ describe('buildPrintHtml', () => {
     ]);
   });
 
-  it('omits trailing blank lines', () => {
+  test('omits trailing blank lines', () => {
     expect(readTexts(buildPrintHtml('Title', 'One\n\n\n'), 'p')).toEqual([
       'One',
     ]);
   });
 
-  it.each(['\r\n', '\r', '\u2028', '\u2029'])(
+  test.each(['\r\n', '\r', '\u2028', '\u2029'])(
     'treats %j as a line break',
     lineBreak => {
       expect(buildPrintHtml('Title', `One${lineBreak}Two`)).toBe(
@@ -39,17 +39,17 @@ describe('buildPrintHtml', () => {
     },
   );
 
-  it('sets the direction of each paragraph', () => {
+  test('sets the direction of each paragraph', () => {
     expect(
       readDirections('Good evening\nمساء الخير\nBBC مساء الخير وأهلاً بكم'),
     ).toEqual(['ltr', 'rtl', 'rtl']);
   });
 
-  it('gives a line without letters the direction of the script', () => {
+  test('gives a line without letters the direction of the script', () => {
     expect(readDirections('مساء الخير\n12:30')).toEqual(['rtl', 'rtl']);
   });
 
-  it('references no resource', () => {
+  test('references no resource', () => {
     expect(buildPrintHtml('Title', 'Body')).not.toMatch(
       /src=|href=|url\(|@import/,
     );
@@ -74,7 +74,7 @@ describe('buildPrintHtml', () => {
       .map(line => `${line}.`);
     const parameters = { seed: 62, numRuns: 100 };
 
-    it('prints the title and body as typed', () => {
+    test('prints the title and body as typed', () => {
       fc.assert(
         fc.property(lines, lines, (title, body) => {
           const html = buildPrintHtml(title, body);
@@ -87,7 +87,7 @@ describe('buildPrintHtml', () => {
       );
     });
 
-    it('adds no element', () => {
+    test('adds no element', () => {
       const listTagNames = (html: string) =>
         findElements(html, '*').map(element => element.tagName);
       const expectedTagNames = listTagNames(buildPrintHtml('Title', 'Body'));

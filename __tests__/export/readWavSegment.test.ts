@@ -25,7 +25,7 @@ async function parseFile(file: Uint8Array) {
 }
 
 describe('readWavSegment', () => {
-  it.each([0, 0x7fff_f000, 0x7fff_ffff, 0xffff_ffff])(
+  test.each([0, 0x7fff_f000, 0x7fff_ffff, 0xffff_ffff])(
     'reads to the end of the file for the placeholder size %d',
     async declaredLength => {
       const file = buildRiffFile([
@@ -36,13 +36,13 @@ describe('readWavSegment', () => {
     },
   );
 
-  it('drops a partial last frame', async () => {
+  test('drops a partial last frame', async () => {
     expect((await parseFile(buildWavFile(SAMPLES.slice(0, 5)))).data).toEqual(
       SAMPLES.slice(0, 4),
     );
   });
 
-  it('takes the format tag of an extensible header from its subformat', async () => {
+  test('takes the format tag of an extensible header from its subformat', async () => {
     const extension = new Uint8Array(24);
     extension[8] = SPEECH_FORMAT.formatTag;
     const file = buildRiffFile([
@@ -52,7 +52,7 @@ describe('readWavSegment', () => {
     expect((await parseFile(file)).segment?.format).toEqual(SPEECH_FORMAT);
   });
 
-  it.each([
+  test.each([
     ['an empty file', new Uint8Array()],
     ['a header that was never filled in', new Uint8Array(44)],
     ['a header without samples', buildWavFile(new Uint8Array())],
@@ -68,7 +68,7 @@ describe('readWavSegment', () => {
     expect((await parseFile(file)).segment).toBeNull();
   });
 
-  it.each([
+  test.each([
     ['another container', new Uint8Array(100).fill(7)],
     [
       'compressed audio',
@@ -128,7 +128,7 @@ describe('readWavSegment', () => {
       }));
     const parameters = { seed: 64, numRuns: 200 };
 
-    it('finds the exact format and samples', async () => {
+    test('finds the exact format and samples', async () => {
       await fc.assert(
         fc.asyncProperty(inputs, async ({ format, data, file }) => {
           expect(await parseFile(file)).toMatchObject({
@@ -140,7 +140,7 @@ describe('readWavSegment', () => {
       );
     });
 
-    it('reads at most 4 KB', async () => {
+    test('reads at most 4 KB', async () => {
       await fc.assert(
         fc.asyncProperty(inputs, async ({ file }) => {
           expect((await parseFile(file)).readByteCount).toBeLessThanOrEqual(
@@ -152,7 +152,7 @@ describe('readWavSegment', () => {
     });
   });
 
-  it('either stays inside a corrupted file or rejects it as invalid', async () => {
+  test('either stays inside a corrupted file or rejects it as invalid', async () => {
     await fc.assert(
       fc.asyncProperty(
         fc.nat(43),

@@ -95,12 +95,19 @@ test('a burst of updates stores the last value in one write', async () => {
   expect((await readStoredState()).overlay.fontSize).toBe(34);
 });
 
-test('a failed write shows a toast and keeps the state', async () => {
+test('a failed write shows a toast', async () => {
   database.failWrites = true;
 
   await preferences.updateOverlaySettings({ fontSize: 40 });
 
   expect(toasts.getState().text).toMatch('Couldn’t save your settings');
+});
+
+test('a failed write keeps the state', async () => {
+  database.failWrites = true;
+
+  await preferences.updateOverlaySettings({ fontSize: 40 });
+
   expect(preferences.getState().overlay.fontSize).toBe(40);
 });
 

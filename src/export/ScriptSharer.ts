@@ -32,12 +32,9 @@ const FAILURE_MESSAGES: Record<ShareAction, (error: unknown) => string> = {
 
 /** The actions of the Share sheet. Each reports through a toast and never rejects. */
 export class ScriptSharer {
-  private readonly dependencies: Dependencies;
   private readonly runningActions = new Set<ShareAction>();
 
-  constructor(dependencies: Dependencies) {
-    this.dependencies = dependencies;
-  }
+  constructor(private readonly dependencies: Dependencies) {}
 
   copyScript({ body }: SharedScript): Promise<void> {
     const { clipboard, toasts } = this.dependencies;

@@ -43,20 +43,13 @@ const TYPICAL_BYTE_RATE = 48_000;
 
 /** One export, from text to a file in Downloads. Only promises advance it, never a timer. */
 export class WavExportJob {
-  private readonly adapters: WavExportAdapters;
-  private readonly request: WavExportRequest;
-  private readonly onProgress: Listener<number>;
   private isCancelled = false;
 
   constructor(
-    adapters: WavExportAdapters,
-    request: WavExportRequest,
-    onProgress: Listener<number>,
-  ) {
-    this.adapters = adapters;
-    this.request = request;
-    this.onProgress = onProgress;
-  }
+    private readonly adapters: WavExportAdapters,
+    private readonly request: WavExportRequest,
+    private readonly onProgress: Listener<number>,
+  ) {}
 
   /** Resolves to null after `cancelJob`. Leaves no file unless it resolves to one. */
   async runJob(): Promise<PublishedFile | null> {

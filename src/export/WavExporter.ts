@@ -23,12 +23,10 @@ export type WavExportState =
 
 /** Runs one export at a time, outside React, so that it outlives the sheet that started it. */
 export class WavExporter extends Store<WavExportState> {
-  private readonly dependencies: Dependencies;
   private job: WavExportJob | null = null;
 
-  constructor(dependencies: Dependencies) {
+  constructor(private readonly dependencies: Dependencies) {
     super({ status: 'idle' });
-    this.dependencies = dependencies;
   }
 
   /** Ignored while an export runs. Reports through the state and a toast, and never rejects. */

@@ -1,8 +1,8 @@
 import { SerialQueue } from '../utils/SerialQueue';
 
-export const AUTOSAVE_DEBOUNCE_MS = 500;
+const AUTOSAVE_DEBOUNCE_MS = 500;
 
-export const AUTOSAVE_MAX_DELAY_MS = 5000;
+const AUTOSAVE_MAX_DELAY_MS = 5000;
 
 type Timer = ReturnType<typeof setTimeout>;
 

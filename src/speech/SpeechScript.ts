@@ -15,12 +15,13 @@ export class SpeechScript {
   readonly language: string;
   readonly detectedLanguage: string;
   readonly chunks: SpeechChunk[];
-  private readonly source: SpeechSource;
   /** At a rate of 1; computed on first use. */
   private totalSeconds: number | null = null;
 
-  constructor(source: SpeechSource, deviceLocale: string) {
-    this.source = source;
+  constructor(
+    private readonly source: SpeechSource,
+    deviceLocale: string,
+  ) {
     this.detectedLanguage = detectLanguage(source.body, deviceLocale);
     this.language = parseLocale(
       source.language ?? this.detectedLanguage,

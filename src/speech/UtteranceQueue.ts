@@ -39,15 +39,14 @@ const MAX_PENDING_UTTERANCES = 3;
 
 /** Feeds chunks to the engine and drops every event of a stopped or replaced request. */
 export class UtteranceQueue {
-  private readonly engine: SpeechEngine;
-  private readonly listener: Listener<QueueEvent>;
   private request: QueueRequest | null = null;
   private pendingUtterances: PendingUtterance[] = [];
   private nextUtteranceId = 0;
 
-  constructor(engine: SpeechEngine, listener: Listener<QueueEvent>) {
-    this.engine = engine;
-    this.listener = listener;
+  constructor(
+    private readonly engine: SpeechEngine,
+    private readonly listener: Listener<QueueEvent>,
+  ) {
     engine.subscribe(event => this.handleEngineEvent(event));
   }
 

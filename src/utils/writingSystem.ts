@@ -1,4 +1,5 @@
 import type { TextDirection } from '../types/text';
+import { memoizeFunction } from './memoizeFunction';
 import {
   COMBINING_MARK_PATTERN,
   LETTER_PATTERN,
@@ -37,8 +38,6 @@ const SAMPLE_SLICE_LENGTH = 48;
 /** A link, a part of one, or a handle. These are Latin in every language, so each counts as one letter. */
 const ADDRESS_PATTERN = /(?:https?:|www\.|[@#/])[!-~]*[a-z]/gi;
 
-const writingSystemByCharacter = new Map<string, WritingSystem | null>();
-
 function classifyCharacter(character: string): WritingSystem | null {
   const isWordCharacter =
     LETTER_PATTERN.test(character) || COMBINING_MARK_PATTERN.test(character);
@@ -51,6 +50,8 @@ function classifyCharacter(character: string): WritingSystem | null {
     ) ?? null
   );
 }
+
+const getCharacterWritingSystem = memoizeFunction(classifyCharacter);
 
 /** Returns short text whole, and evenly spaced slices of long text. */
 function sampleText(text: string): string {
@@ -74,11 +75,7 @@ export function countWritingSystems(text: string): Map<WritingSystem, number> {
     .normalize('NFKC')
     .replace(ADDRESS_PATTERN, 'x');
   for (const character of sample) {
-    let writingSystem = writingSystemByCharacter.get(character);
-    if (writingSystem === undefined) {
-      writingSystem = classifyCharacter(character);
-      writingSystemByCharacter.set(character, writingSystem);
-    }
+    const writingSystem = getCharacterWritingSystem(character);
     if (writingSystem !== null) {
       counts.set(writingSystem, (counts.get(writingSystem) ?? 0) + 1);
     }

@@ -33,10 +33,15 @@ function startSlowSearch(query) {
   };
 }
 
-test('a search counts every match and loads one page', async () => {
+test('a search counts every match', async () => {
   await session.runSearch('take');
 
   expect(session.getState().results.matchCount).toBe(TAKE_COUNT);
+});
+
+test('a search loads one page', async () => {
+  await session.runSearch('take');
+
   expect(session.getState().results.items).toHaveLength(SEARCH_PAGE_SIZE);
 });
 

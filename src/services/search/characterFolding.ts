@@ -1,3 +1,4 @@
+import { memoizeFunction } from '../../utils/memoizeFunction';
 import {
   COMBINING_MARK_PATTERN,
   INVISIBLE_CHARACTER_PATTERN,
@@ -60,8 +61,6 @@ const HANGUL_VOWEL_OR_FINAL_PATTERN = /[\u1161-\u11FF]/;
 const EMOJI_PATTERN =
   /[\u231A\u231B\u23E9-\u23FA\u2600-\u27BF\u2B00-\u2BFF\u{1F000}-\u{1FAFF}]/u;
 
-const foldedCharacters = new Map<string, FoldedCharacter>();
-
 function computeFolding(character: string): FoldedCharacter {
   const code = character.charCodeAt(0);
   if (character in LETTER_REPLACEMENTS) {
@@ -105,11 +104,4 @@ function computeFolding(character: string): FoldedCharacter {
  * Folds one non-ASCII code point of lowercase NFKD text. Memoized, because the Unicode
  * property patterns are slow without a JIT.
  */
-export function foldCharacter(character: string): FoldedCharacter {
-  let foldedCharacter = foldedCharacters.get(character);
-  if (foldedCharacter === undefined) {
-    foldedCharacter = computeFolding(character);
-    foldedCharacters.set(character, foldedCharacter);
-  }
-  return foldedCharacter;
-}
+export const foldCharacter = memoizeFunction(computeFolding);

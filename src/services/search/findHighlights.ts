@@ -1,10 +1,12 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import type { TextRange } from '../../types/text';
+import { memoizeFunction } from '../../utils/memoizeFunction';
 import {
   RUN_END_TOKEN,
   normalizeSearchText,
   removeApostrophes,
   splitWords,
+  tokenizeSearchText,
 } from './normalizeSearchText';
 import type { SearchTerm } from './searchQuery';
 import { findStems } from './stems';
@@ -13,21 +15,16 @@ import { findStems } from './stems';
 // token characters before it. Each grapheme contributes a fixed number of those, which maps the
 // offset back to the original text.
 
-const tokenLengthByGrapheme = new Map<string, number>();
-
 function getTokenLength(token: string): number {
   return token === RUN_END_TOKEN ? 0 : token.length;
 }
 
-function countTokenCharacters(grapheme: string): number {
-  let count = tokenLengthByGrapheme.get(grapheme);
-  if (count === undefined) {
-    const tokens = splitWords(removeApostrophes(normalizeSearchText(grapheme)));
-    count = tokens.reduce((sum, token) => sum + getTokenLength(token), 0);
-    tokenLengthByGrapheme.set(grapheme, count);
-  }
-  return count;
-}
+const countTokenCharacters = memoizeFunction(grapheme =>
+  tokenizeSearchText(grapheme).reduce(
+    (sum, token) => sum + getTokenLength(token),
+    0,
+  ),
+);
 
 function matchesAt(term: SearchTerm, tokens: string[], index: number): boolean {
   const lastOffset = term.tokens.length - 1;

@@ -73,6 +73,11 @@ export function removeApostrophes(normalizedText: string): string {
   return normalizedText.replaceAll("'", '');
 }
 
+/** Returns the index tokens of text as it was typed. */
+export function tokenizeSearchText(text: string): string[] {
+  return splitWords(removeApostrophes(normalizeSearchText(text)));
+}
+
 /** Matches index text in which `tokens` are consecutive; the last may be a prefix. */
 export function createPhrasePattern(tokens: string[]): RegExp {
   const separator = `[^${TOKEN_CHARACTERS}]`;

@@ -4,12 +4,7 @@ import {
   WRITING_SYSTEM_PATTERNS,
   createRunPattern,
 } from '../../utils/unicodePatterns';
-import {
-  RUN_END_TOKEN,
-  normalizeSearchText,
-  removeApostrophes,
-  splitWords,
-} from './normalizeSearchText';
+import { RUN_END_TOKEN, tokenizeSearchText } from './normalizeSearchText';
 import { removeArticle } from './stems';
 
 /** In UTF-16 code units. The rest of a longer query is ignored. */
@@ -31,7 +26,7 @@ const TERM_SEPARATOR_PATTERN = createRunPattern(
 );
 
 function tokenizeTerm(termText: string): string[] {
-  const tokens = splitWords(removeApostrophes(normalizeSearchText(termText)));
+  const tokens = tokenizeSearchText(termText);
   return tokens.at(-1) === RUN_END_TOKEN ? tokens.slice(0, -1) : tokens;
 }
 
