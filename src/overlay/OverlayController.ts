@@ -11,7 +11,6 @@ import type { AppLifecycle, RuntimePermissions } from '../types/system';
 import { getErrorCode } from '../utils/getErrorCode';
 import { Store } from '../utils/Store';
 import { buildOverlayRequest, buildOverlayScript } from './overlayRequest';
-import { promptForNotifications } from './promptForNotifications';
 import { requestOverlayPermission } from './requestOverlayPermission';
 
 interface Dependencies {
@@ -81,13 +80,13 @@ export class OverlayController extends Store<OverlayState> {
   }
 
   private async showWindow(scriptId: string): Promise<StartResult> {
-    const { host, lifecycle, permissions, preferences, scripts, toasts } =
+    const { host, permissions, preferences, scripts, toasts } =
       this.dependencies;
     if (!(await host.canDrawOverlays())) {
       return 'permissionRequired';
     }
     // The system prompt hides overlays, so it comes first. The service also runs after a refusal.
-    await promptForNotifications(permissions, lifecycle);
+    await permissions.requestNotificationPermission();
 
     const script = await scripts.getScript(scriptId);
     if (!script) {

@@ -12,6 +12,7 @@ import { createSystemPrinter } from './systemPrinter';
 import { createTtsSpeechEngine } from './ttsSpeechEngine';
 
 export function createDeviceAdapters(): Adapters {
+  const lifecycle = createDeviceLifecycle();
   return {
     appWindow: createNativeAppWindow(),
     audioExporter: createNativeAudioExporter(),
@@ -19,10 +20,10 @@ export function createDeviceAdapters(): Adapters {
     database: createNitroDatabase(),
     deviceLocale: new Intl.DateTimeFormat().resolvedOptions().locale,
     fileStorage: createDeviceFileStorage(),
-    lifecycle: createDeviceLifecycle(),
+    lifecycle,
     linkOpener: { openUrl: url => Linking.openURL(url) },
     overlayHost: createNativeOverlayHost(),
-    permissions: createDevicePermissions(),
+    permissions: createDevicePermissions(lifecycle),
     printer: createSystemPrinter(),
     speechEngine: createTtsSpeechEngine(),
   };

@@ -14,7 +14,7 @@ export interface AppWindow {
   setThemeMode(themeMode: ThemeMode): void;
 }
 
-/** Each request resolves to true without a prompt on Android versions that need none. */
+/** A request never rejects. It resolves to true at once on Android versions that need no prompt. */
 export interface RuntimePermissions {
   requestNotificationPermission(): Promise<boolean>;
   requestStoragePermission(): Promise<boolean>;
