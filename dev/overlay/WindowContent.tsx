@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type { OverlayFrame, OverlayScript } from '../../src/types/overlay';
 import AdjustPanel from './AdjustPanel';
 import type { DragHandlers } from './DragArea';
+import { isCompactFrame } from './frameGeometry';
 import PaceLabel from './PaceLabel';
 import type { PreviewPlayback } from './PreviewPlayback';
 import ProgressLine from './ProgressLine';
@@ -35,6 +36,7 @@ const COMPACT_SETTINGS = [
 ] as const;
 const REGULAR_SIZES = { header: 48, footer: 62, playButton: 48 };
 const COMPACT_SIZES = { header: 36, footer: 48, playButton: 40 };
+const MIN_WIDTH_FOR_SPEED_STEPPER = 260;
 const HANDLE_ONLY_HEIGHT = 16;
 const ADJUST_PANEL_HEIGHT = 110;
 
@@ -51,8 +53,8 @@ export default function WindowContent({
   const { settings, onChangeSettings } = settingsProps;
   const [isCompactAdjustOpen, setIsCompactAdjustOpen] = useState(false);
   const [compactSettingIndex, setCompactSettingIndex] = useState(0);
-  const isCompact = frame.width < 300 || frame.height < 280;
-  const isWide = frame.width >= 260;
+  const isCompact = isCompactFrame(frame);
+  const isWide = frame.width >= MIN_WIDTH_FOR_SPEED_STEPPER;
   const hasPanel = !isCompact && settings.adjustPanelOpen;
   const hasCompactStepper = isCompact && isCompactAdjustOpen;
   const isPlaying = useIsPlaying(playback);

@@ -15,14 +15,26 @@ const MIN_WIDTH = 160;
 const MIN_HEIGHT = 120;
 const SNAP_DISTANCE = 8;
 const DEFAULT_MARGIN = 12;
+const DEFAULT_HEIGHT = 380;
+const MAX_DEFAULT_WIDTH = 480;
+const MIN_REGULAR_WIDTH = 300;
+const MIN_REGULAR_HEIGHT = 280;
+
+export function isCompactFrame({ width, height }: OverlayFrame): boolean {
+  return width < MIN_REGULAR_WIDTH || height < MIN_REGULAR_HEIGHT;
+}
 
 export function getDefaultFrame(screen: ScreenSize): OverlayFrame {
-  const width = Math.min(screen.width - 2 * DEFAULT_MARGIN, 480);
+  const width = clampValue(
+    screen.width - 2 * DEFAULT_MARGIN,
+    MIN_REGULAR_WIDTH,
+    MAX_DEFAULT_WIDTH,
+  );
   return {
     x: (screen.width - width) / 2,
     y: DEFAULT_MARGIN,
     width,
-    height: 380,
+    height: DEFAULT_HEIGHT,
   };
 }
 
