@@ -7,7 +7,7 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 import OrientedTextArea from '../../src/components/overlay/OrientedTextArea';
-import { AppText } from '../../src/components/ui';
+import { AppText, DirectionalText } from '../../src/components/ui';
 import ReadingPointer, {
   POINTER_HEIGHT,
 } from '../../src/components/ui/ReadingPointer';
@@ -63,16 +63,16 @@ export default function ScrollingText({
   const direction = useMemo(() => getTextDirection(script.body), [script.body]);
   const paragraphs = useMemo(
     () =>
-      script.body.split('\n').map((paragraph, index) => (
-        <AppText
-          key={index}
-          weight="semibold"
-          direction={getTextDirection(paragraph)}
-          style={{ fontSize, lineHeight, minHeight: lineHeight }}
-        >
-          {paragraph}
-        </AppText>
-      )),
+      script.body
+        .split('\n')
+        .map((paragraph, index) => (
+          <DirectionalText
+            key={index}
+            text={paragraph}
+            weight="semibold"
+            style={{ fontSize, lineHeight, minHeight: lineHeight }}
+          />
+        )),
     [script.body, fontSize, lineHeight],
   );
 

@@ -2,8 +2,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../constants/layout';
 import { useTheme } from '../../theme';
-import { getTextDirection } from '../../utils/writingSystem';
-import { AppText, PressableScale } from '../ui';
+import { DirectionalText, PressableScale } from '../ui';
 
 interface Props {
   title: string;
@@ -18,14 +17,12 @@ export default function TitleButton({ title, onPress }: Props) {
       onPress={() => onPress()}
       style={styles.button}
     >
-      <AppText
+      <DirectionalText
         variant="heading"
-        direction={getTextDirection(title)}
+        text={title}
         numberOfLines={1}
         style={styles.title}
-      >
-        {title}
-      </AppText>
+      />
       <View>
         <Pencil size={15} color={colors.onSurfaceVariant} />
       </View>

@@ -10,8 +10,7 @@ import type { LibraryItem } from '../../types/library';
 import { formatCount, formatDuration } from '../../utils/formatting';
 import { formatUpdatedDate } from '../../utils/formatUpdatedDate';
 import { getDisplayTitle } from '../../utils/scriptText';
-import { getTextDirection } from '../../utils/writingSystem';
-import { AppText, PressableScale } from '../ui';
+import { AppText, DirectionalText, PressableScale } from '../ui';
 import HighlightedSpans from './HighlightedSpans';
 import PrompterButton, { usePrompterButtonWidth } from './PrompterButton';
 import { MENU_ITEMS, type ScriptCommandHandler } from './scriptCommands';
@@ -67,27 +66,23 @@ export default function ScriptCard({ script, isResumable, onCommand }: Props) {
         onLongPress={() => onCommand('openMenu', script)}
         style={[styles.card, { backgroundColor: colors.surfaceContainer }]}
       >
-        <AppText
+        <DirectionalText
           variant="heading"
-          direction={
-            customTitle ? getTextDirection(customTitle) : textDirection
-          }
+          text={excerpt?.title.text ?? title}
+          direction={customTitle ? undefined : textDirection}
           numberOfLines={lineCount}
         >
-          {excerpt ? <HighlightedSpans {...excerpt.title} /> : title}
-        </AppText>
+          {excerpt && <HighlightedSpans {...excerpt.title} />}
+        </DirectionalText>
         {script.preview !== '' && (
-          <AppText
+          <DirectionalText
             color="onSurfaceVariant"
+            text={excerpt?.passage.text ?? script.preview}
             direction={textDirection}
             numberOfLines={lineCount}
           >
-            {excerpt ? (
-              <HighlightedSpans {...excerpt.passage} />
-            ) : (
-              script.preview
-            )}
-          </AppText>
+            {excerpt && <HighlightedSpans {...excerpt.passage} />}
+          </DirectionalText>
         )}
         <View style={[styles.footer, { marginRight: buttonWidth }]}>
           <AppText variant="caption" color="onSurfaceVariant">

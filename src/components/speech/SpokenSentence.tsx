@@ -4,7 +4,7 @@ import { useServices } from '../../hooks/useServices';
 import { useStore } from '../../hooks/useStore';
 import { useTheme } from '../../theme';
 import { getTextDirection } from '../../utils/writingSystem';
-import { AppText } from '../ui';
+import { AppText, DirectionalText } from '../ui';
 
 interface Props {
   text: string;
@@ -27,6 +27,7 @@ export default function SpokenSentence({ text, isCurrent, lineCount }: Props) {
   const textProps = {
     variant: 'script',
     textBreakStrategy: 'simple',
+    text,
     direction,
   } as const;
 
@@ -45,7 +46,7 @@ export default function SpokenSentence({ text, isCurrent, lineCount }: Props) {
       nestedScrollEnabled
       onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
     >
-      <AppText {...textProps}>
+      <DirectionalText {...textProps}>
         {range ? (
           <>
             {text.slice(0, range.startIndex)}
@@ -62,16 +63,16 @@ export default function SpokenSentence({ text, isCurrent, lineCount }: Props) {
         ) : (
           text
         )}
-      </AppText>
+      </DirectionalText>
       {/* Nested text reports no layout, so an invisible prefix measures the word's line. */}
-      <AppText
+      <DirectionalText
         {...textProps}
         aria-hidden
         onLayout={event => setWordBottom(event.nativeEvent.layout.height)}
         style={styles.prefix}
       >
         {text.slice(0, range?.endIndex ?? 0)}
-      </AppText>
+      </DirectionalText>
     </ScrollView>
   );
 }

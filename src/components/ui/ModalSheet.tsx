@@ -1,24 +1,13 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import type { TextDirection } from '../../types/text';
-import SheetSurface, { SHEET_EXIT_DURATION_MS } from './SheetSurface';
+import SheetSurface, {
+  SHEET_EXIT_DURATION_MS,
+  type SheetProps,
+} from './SheetSurface';
 
-interface Props {
-  isVisible: boolean;
-  title: string;
-  /** Set when `title` is the user's text. */
-  titleDirection?: TextDirection;
-  /** Called for a downward drag, a tap on the backdrop and Android Back. */
-  onClose: () => void;
-  /** Removes the horizontal padding, for `ListRow` content. */
-  isFullBleed?: boolean;
-  /** Mounted only while the sheet is on screen, which includes its exit animation. */
-  children: ReactNode;
-}
-
-export default function ModalSheet(props: Props) {
+export default function ModalSheet(props: SheetProps) {
   const { isVisible, onClose } = props;
   const [isMounted, setIsMounted] = useState(isVisible);
   if (isVisible && !isMounted) {

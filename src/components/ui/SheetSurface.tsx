@@ -19,15 +19,19 @@ import { radii, sizes, spacing } from '../../constants/layout';
 import { useBottomInsetStyle } from '../../hooks/useBottomInsetStyle';
 import { useTheme } from '../../theme';
 import type { TextDirection } from '../../types/text';
-import AppText from './AppText';
+import DirectionalText from './DirectionalText';
 import ToastHost from './ToastHost';
 
-interface Props {
+export interface SheetProps {
   isVisible: boolean;
   title: string;
+  /** Set when `title` is the user's text. */
   titleDirection?: TextDirection;
+  /** Called for a downward drag, a tap on the backdrop and Android Back. */
   onClose: () => void;
+  /** Removes the horizontal padding, for `ListRow` content. */
   isFullBleed?: boolean;
+  /** Mounted only while the sheet is on screen, which includes its exit animation. */
   children: ReactNode;
 }
 
@@ -41,11 +45,11 @@ const DISMISS_VELOCITY = 800;
 export default function SheetSurface({
   isVisible,
   title,
-  titleDirection,
+  titleDirection = 'ltr',
   onClose,
   isFullBleed = false,
   children,
-}: Props) {
+}: SheetProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const bottomInsetStyle = useBottomInsetStyle();
@@ -129,14 +133,13 @@ export default function SheetSurface({
                 { backgroundColor: colors.onSurfaceVariant },
               ]}
             />
-            <AppText
+            <DirectionalText
               role="heading"
               variant="title"
+              text={title}
               direction={titleDirection}
               numberOfLines={3}
-            >
-              {title}
-            </AppText>
+            />
           </View>
         </GestureDetector>
         <ScrollView

@@ -2,6 +2,7 @@ export { default as AppBar } from './AppBar';
 export { default as AppText } from './AppText';
 export { default as Button } from './Button';
 export { default as ConfirmationSheet } from './ConfirmationSheet';
+export { default as DirectionalText } from './DirectionalText';
 export { default as EntranceView } from './EntranceView';
 export { default as IconButton } from './IconButton';
 export { default as ListGroup } from './ListGroup';
