@@ -21,10 +21,14 @@ interface Props {
   onBack: () => void;
 }
 
+/** The approximate height of the list under each illustration, in dp. */
+const LIST_HEIGHT = 170;
+
 function Instructions() {
   return (
     <>
       <ListPlaceholder
+        reservedHeight={LIST_HEIGHT}
         icon={Video}
         title="Read over any app"
         message="Android needs your OK before Glidecue can float your script above the camera or a call."
@@ -48,6 +52,7 @@ function RefusalHelp() {
   return (
     <>
       <ListPlaceholder
+        reservedHeight={LIST_HEIGHT}
         icon={Lock}
         title="Overlay not allowed"
         message="Glidecue can’t float over other apps until you turn on “Display over other apps”."

@@ -8,7 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { radii, spacing } from '../../constants/layout';
-import { brandColors } from '../../theme';
+import { brandColors, darkPalette } from '../../theme';
 import type { PrompterSettings } from '../../types/overlay';
 import OrientedTextArea from '../overlay/OrientedTextArea';
 import { AppText } from '../ui';
@@ -112,6 +112,8 @@ const styles = StyleSheet.create({
     height: PREVIEW_HEIGHT,
     margin: spacing.md,
     borderRadius: radii.sheet,
+    borderWidth: 1,
+    borderColor: darkPalette.surfaceSelected,
     overflow: 'hidden',
   },
   text: { position: 'absolute', left: spacing.xxl, right: spacing.lg },

@@ -23,7 +23,7 @@ export default function SpeechNotice({ problem, language }: Props) {
     noEngine: {
       title: 'No speech engine on this phone',
       message:
-        'Install a text-to-speech app, such as Speech Services by Google, then restart Glidecue.',
+        'Install a text-to-speech app, such as Speech Services by Google, then come back.',
     },
     voiceListFailed: {
       title: 'Couldn’t load voices',

@@ -11,6 +11,8 @@ interface Props {
   icon: LucideIcon;
   title: string;
   message: string;
+  /** The height that other content of the screen needs, in dp. The illustration gives way to it. */
+  reservedHeight?: number;
   /** Actions under the message. */
   children?: ReactNode;
 }
@@ -22,11 +24,12 @@ export default function ListPlaceholder({
   icon,
   title,
   message,
+  reservedHeight = 0,
   children,
 }: Props) {
   const { height, fontScale } = useWindowDimensions();
   const hasIllustration =
-    height / fontScale >= MIN_WINDOW_HEIGHT_FOR_ILLUSTRATION;
+    height / fontScale - reservedHeight >= MIN_WINDOW_HEIGHT_FOR_ILLUSTRATION;
   return (
     <EntranceView style={styles.placeholder}>
       {hasIllustration && <PrompterIllustration icon={icon} />}
