@@ -11,6 +11,22 @@ const OUTPUT_PATH = path.join(PROJECT_DIRECTORY, 'src/constants/licenses.json');
 const LICENSES_DIRECTORY = path.join(PROJECT_DIRECTORY, 'assets/licenses');
 const PACKAGE_DIRECTORY_PATTERN = /^.*node_modules[\\/](@[^\\/]+[\\/])?[^\\/]+/;
 
+/** The fonts, and the source of src/constants/localeNames.json. */
+const BUNDLED_ASSETS = [
+  {
+    name: 'Inter',
+    version: '4.001',
+    license: 'OFL-1.1',
+    fileName: 'Inter.txt',
+  },
+  {
+    name: 'Unicode CLDR',
+    version: '48',
+    license: 'Unicode-3.0',
+    fileName: 'Unicode.txt',
+  },
+];
+
 function readText(...pathSegments) {
   const text = fs.readFileSync(path.join(...pathSegments), 'utf8');
   return text.replaceAll('\r\n', '\n').trim();
@@ -59,13 +75,13 @@ function describePackage(packageDirectory) {
   };
 }
 
-function describeInterFont() {
-  return {
-    name: 'Inter',
-    version: '4.001',
-    license: 'OFL-1.1',
-    text: readText(LICENSES_DIRECTORY, 'Inter.txt'),
-  };
+function describeAsset({ fileName, ...asset }) {
+  return { ...asset, text: readText(LICENSES_DIRECTORY, fileName) };
+}
+
+/** Joins lines that were wrapped for an 80-column terminal, which a phone would wrap again. */
+function unwrapLines(text) {
+  return text.replace(/(?<=.{50}[^\n-])\n *(?=[^\s*-])/g, ' ');
 }
 
 /** Lists the packages that ship, by name. Identical license texts are stored once. */
@@ -78,7 +94,8 @@ function collectLicenses(sourcePaths, autolinkedLibraries) {
   ]);
   const entries = [...packageDirectories]
     .map(describePackage)
-    .concat(describeInterFont())
+    .concat(BUNDLED_ASSETS.map(describeAsset))
+    .map(entry => ({ ...entry, text: unwrapLines(entry.text) }))
     .sort((first, second) => first.name.localeCompare(second.name, 'en'));
   const texts = [...new Set(entries.map(entry => entry.text))];
   return {
