@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import DoubleTapGuard from './DoubleTapGuard';
 import SheetSurface, {
   SHEET_EXIT_DURATION_MS,
   type SheetProps,
@@ -38,6 +39,7 @@ export default function ModalSheet(props: SheetProps) {
       <GestureHandlerRootView>
         <SafeAreaProvider>
           <SheetSurface {...props} />
+          {isVisible && <DoubleTapGuard />}
         </SafeAreaProvider>
       </GestureHandlerRootView>
     </Modal>

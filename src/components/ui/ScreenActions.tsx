@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/layout';
 import Button from './Button';
+import DoubleTapGuard from './DoubleTapGuard';
 
 interface Action {
   label: string;
@@ -21,6 +22,7 @@ export default function ScreenActions({
     <View style={styles.actions}>
       <Button {...primaryAction} style={styles.button} />
       <Button {...secondaryAction} variant="plain" style={styles.button} />
+      <DoubleTapGuard />
     </View>
   );
 }
