@@ -2,10 +2,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { sizes, spacing } from '../../constants/layout';
 import type { DraftState } from '../../services/draftState';
 import { useTheme } from '../../theme';
-import { formatCount, formatDuration } from '../../utils/formatting';
+import { formatCount } from '../../utils/formatting';
 import type { TextStatistics } from '../../utils/scriptText';
 import { AppText } from '../ui';
 import EditorActions, { type EditorAction } from './EditorActions';
+import { formatReadingTime } from './formatReadingTime';
 import SaveIndicator from './SaveIndicator';
 
 interface Props {
@@ -20,10 +21,9 @@ function formatStatistics(
   separator: string,
 ): string {
   const words = formatCount(wordCount, 'word');
-  const readingSeconds = Math.max(1, readingTimeMs / 1000);
   return wordCount === 0
     ? words
-    : `${words}${separator}about ${formatDuration(readingSeconds)}`;
+    : `${words}${separator}about ${formatReadingTime(readingTimeMs)}`;
 }
 
 export default function EditorFooter({ state, onSelectAction }: Props) {

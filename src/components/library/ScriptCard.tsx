@@ -7,9 +7,10 @@ import {
 import { radii, spacing } from '../../constants/layout';
 import { useTheme } from '../../theme';
 import type { LibraryItem } from '../../types/library';
-import { formatCount, formatDuration } from '../../utils/formatting';
+import { formatCount } from '../../utils/formatting';
 import { formatUpdatedDate } from '../../utils/formatUpdatedDate';
 import { getDisplayTitle } from '../../utils/scriptText';
+import { formatReadingTime } from '../editor/formatReadingTime';
 import { AppText, DirectionalText, PressableScale } from '../ui';
 import HighlightedSpans from './HighlightedSpans';
 import PrompterButton, { usePrompterButtonWidth } from './PrompterButton';
@@ -31,7 +32,7 @@ const ACCESSIBILITY_ACTIONS = [
 function formatDetails(script: LibraryItem): string {
   return [
     formatCount(script.wordCount, 'word'),
-    formatDuration(script.readingTimeMs / 1000),
+    formatReadingTime(script.readingTimeMs),
     formatUpdatedDate(new Date(script.updatedAt), new Date()),
   ].join('\u00A0· ');
 }
