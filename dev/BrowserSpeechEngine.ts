@@ -1,6 +1,7 @@
 import { parseLocale } from '../src/speech/parseLocale';
 import type { Voice } from '../src/types/speech';
 import { estimateReadingSeconds } from '../src/utils/scriptText';
+import type { FakeAppLifecycle } from '../test/fakes/FakeAppLifecycle';
 import {
   FakeSpeechEngine,
   type RecordedUtterance,
@@ -15,11 +16,13 @@ export class BrowserSpeechEngine extends FakeSpeechEngine {
   connectionDelayMs = 0;
   /** The utterance fails once, when this many words have been spoken. */
   failAtWordCount: number | null = null;
+  /** The utterance never ends once this many words have been spoken. */
+  stallAtWordCount: number | null = null;
 
   private spokenWordCount = 0;
   private cancelPlayback: (() => void) | null = null;
 
-  constructor() {
+  constructor(private readonly lifecycle: FakeAppLifecycle) {
     super();
     // Browsers start loading their voices on the first call.
     speechSynthesis.getVoices();
@@ -36,6 +39,18 @@ export class BrowserSpeechEngine extends FakeSpeechEngine {
   override async listVoices(): Promise<Voice[]> {
     await new Promise(resolve => setTimeout(resolve, this.connectionDelayMs));
     return super.listVoices();
+  }
+
+  /** Acts as a visit to the installer in which the user installs every voice. */
+  override async openVoiceInstaller(): Promise<void> {
+    await super.openVoiceInstaller();
+    this.lifecycle.setForeground(false);
+    this.setVoicesInstalled(true);
+    this.lifecycle.setForeground(true);
+  }
+
+  setVoicesInstalled(isInstalled: boolean): void {
+    this.voices = this.voices.map(voice => ({ ...voice, isInstalled }));
   }
 
   private playUtterance(utterance: RecordedUtterance): void {
@@ -100,6 +115,9 @@ export class BrowserSpeechEngine extends FakeSpeechEngine {
     } else if (this.reportsWordRanges) {
       const range = { startIndex, endIndex };
       this.emitEvent({ type: 'word', utteranceId: this.queue[0].id, range });
+    }
+    if (this.spokenWordCount === this.stallAtWordCount) {
+      this.cancelPlayback?.();
     }
   }
 }

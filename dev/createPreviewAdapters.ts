@@ -43,6 +43,6 @@ export async function createPreviewAdapters(prompts: SystemPrompts) {
     overlayHost: new BrowserOverlayHost(lifecycle, prompts),
     permissions: new BrowserPermissions(prompts),
     printer: new BrowserPrinter(),
-    speechEngine: new BrowserSpeechEngine(),
+    speechEngine: new BrowserSpeechEngine(lifecycle),
   } satisfies Adapters;
 }

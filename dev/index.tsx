@@ -1,3 +1,5 @@
+// First, because libraries read the window's size while they load.
+import './emulatePhone';
 import type { ReactNode } from 'react';
 import { createRoot } from 'react-dom/client';
 import App from '../App';

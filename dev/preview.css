@@ -43,12 +43,27 @@ body {
   pointer-events: none;
 }
 
-/* Android draws no focus ring on a text field and reserves no space for scroll bars. */
+/* Android draws no focus ring on a text field or a backdrop, and reserves no space for scroll bars. */
 input,
 textarea,
-[role='dialog'] {
+[role='dialog'],
+[role='dialog'] [aria-label='Close'] {
   outline: none;
   caret-color: #ff5a4e;
+}
+
+/* A browser reports no content height below the field's own, so the editor would never shrink. */
+@supports (field-sizing: content) {
+  textarea {
+    height: auto !important;
+    field-sizing: content;
+  }
+}
+
+/* On Android a covered screen keeps its layout, and so its list keeps the scroll position. */
+#app [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
 }
 
 ::selection {

@@ -3,7 +3,12 @@ import { StyleSheet } from 'react-native';
 import LogoMark from '../../src/components/ui/LogoMark';
 import { radii } from '../../src/constants/layout';
 import DragArea from './DragArea';
-import { moveFrame, type ScreenSize, type Translation } from './frameGeometry';
+import {
+  clampFrame,
+  moveFrame,
+  type ScreenSize,
+  type Translation,
+} from './frameGeometry';
 
 interface Props {
   screenSize: ScreenSize;
@@ -21,7 +26,11 @@ export default function MinimizedButton({ screenSize, onRestore }: Props) {
     width: SIZE,
     height: SIZE,
   });
-  const frame = moveFrame(restingFrame, translation, screenSize);
+  const frame = moveFrame(
+    clampFrame(restingFrame, screenSize),
+    translation,
+    screenSize,
+  );
 
   return (
     <DragArea

@@ -1,26 +1,12 @@
-import type { BrowserSpeechEngine } from '../BrowserSpeechEngine';
 import type { Scenario } from './Scenario';
-
-function uninstallVoices(speechEngine: BrowserSpeechEngine): void {
-  speechEngine.voices = speechEngine.voices.map(voice => ({
-    ...voice,
-    isInstalled: false,
-  }));
-}
 
 export const speechScenarios: Scenario[] = [
   {
     name: 'voice-missing',
     description:
       'No voice is installed. Open a script, tap Speak, then Install.',
-    configureAdapters({ speechEngine, lifecycle }) {
-      const installedVoices = speechEngine.voices;
-      uninstallVoices(speechEngine);
-      speechEngine.openVoiceInstaller = async () => {
-        lifecycle.setForeground(false);
-        speechEngine.voices = installedVoices;
-        lifecycle.setForeground(true);
-      };
+    configureAdapters({ speechEngine }) {
+      speechEngine.setVoicesInstalled(false);
     },
   },
   {
@@ -28,7 +14,7 @@ export const speechScenarios: Scenario[] = [
     description:
       'The engine has no voice installer. Open a script, tap Speak, then Install.',
     configureAdapters({ speechEngine }) {
-      uninstallVoices(speechEngine);
+      speechEngine.setVoicesInstalled(false);
       speechEngine.isInstallerAvailable = false;
     },
   },
@@ -53,6 +39,14 @@ export const speechScenarios: Scenario[] = [
       'The speech engine takes 8 s to start. Open a script and tap Speak.',
     configureAdapters({ speechEngine }) {
       speechEngine.connectionDelayMs = 8000;
+    },
+  },
+  {
+    name: 'speech-stalled',
+    description:
+      'The speech engine stays on the fifth word. Open a script and tap Speak.',
+    configureAdapters({ speechEngine }) {
+      speechEngine.stallAtWordCount = 5;
     },
   },
   {
