@@ -1,13 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { actAndFlush, pressButton, renderApp } from './renderApp';
+import { screen } from '@testing-library/react-native';
+import { enterText, pressButton, renderApp } from './renderApp';
 
 export function getScriptInput() {
   return screen.getByLabelText('Script text');
 }
 
-/** Replaces the editor's text in one change, as a paste does. */
 export function enterScriptText(text: string) {
-  return actAndFlush(() => fireEvent.changeText(getScriptInput(), text));
+  return enterText('Script text', text);
 }
 
 /** Launches the app and opens a script with the one-line `storedBody`, or else a new script. */

@@ -1,4 +1,10 @@
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
 import App from '../App';
 import { type AppServices, createAppServices } from '../src/createAppServices';
 import { migrateDatabase } from '../src/services/migrations';
@@ -13,15 +19,24 @@ interface RenderOptions {
   adapters?: FakeAdapters;
 }
 
-// Captured before any test installs fake timers.
-const scheduleTask = setImmediate;
+// Time passes only when a test advances it, so no result depends on the date or on machine speed.
+beforeEach(() => {
+  jest.useFakeTimers({
+    now: new Date('2026-06-15T09:12'),
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  });
+});
 
 /** Runs `action` and renders everything that follows from it without a timer. */
 export async function actAndFlush(action?: () => unknown) {
   await act(async () => {
     await action?.();
-    await new Promise(resolve => scheduleTask(resolve));
+    await new Promise(resolve => setImmediate(resolve));
   });
+}
+
+export function advanceTime(durationMs: number) {
+  return actAndFlush(() => jest.advanceTimersByTime(durationMs));
 }
 
 /** Mounts React on existing services, as Android does when it recreates the Activity. */
@@ -33,6 +48,22 @@ export async function mountApp(services: AppServices) {
 export async function pressButton(name: string | RegExp) {
   await userEvent.press(await screen.findByRole('button', { name }));
   await actAndFlush();
+}
+
+/** Both presses land before React renders the first one's result. */
+export function doublePressButton(name: string) {
+  const button = screen.getByRole('button', { name });
+  return actAndFlush(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+}
+
+/** Replaces a field's text in one change, as a paste does. */
+export function enterText(label: string, text: string) {
+  return actAndFlush(() =>
+    fireEvent.changeText(screen.getByLabelText(label), text),
+  );
 }
 
 /** Launches the whole app on fake adapters and real SQLite. */

@@ -13,7 +13,12 @@ import {
   openEditor,
 } from '../../test/editorDriver';
 import { getCardTitles } from '../../test/libraryQueries';
-import { actAndFlush, pressButton, renderApp } from '../../test/renderApp';
+import {
+  actAndFlush,
+  enterText,
+  pressButton,
+  renderApp,
+} from '../../test/renderApp';
 
 const initialWindow = Dimensions.get('window');
 
@@ -21,7 +26,7 @@ afterEach(() => actAndFlush(() => Dimensions.set({ window: initialWindow })));
 
 async function renameScript(title) {
   await pressButton(/^Rename /);
-  fireEvent.changeText(screen.getByLabelText('Title'), title);
+  await enterText('Title', title);
   await pressButton('Save');
 }
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 import {
   enterScriptText,
@@ -8,10 +8,14 @@ import {
 import { getCard } from '../../test/libraryQueries';
 import {
   actAndFlush,
+  advanceTime,
+  doublePressButton,
   mountApp,
   pressButton,
   restartApp,
 } from '../../test/renderApp';
+
+const AUTOSAVE_DELAY_MS = 500;
 
 /** Opens "Hello" and changes it to "Hello there" while every write fails. */
 async function editWithFailingWrites() {
@@ -25,31 +29,26 @@ describe('autosave', () => {
   test('creates one script when Back is tapped twice', async () => {
     const { services } = await openEditor();
     await enterScriptText('Hello');
-    const backButton = screen.getByRole('button', { name: 'Back' });
-    await actAndFlush(() => {
-      fireEvent.press(backButton);
-      fireEvent.press(backButton);
-    });
+    await doublePressButton('Back');
 
     expect(await services.scripts.listScripts()).toHaveLength(1);
   });
 
-  test('shows "Saving…" and then "Saved"', async () => {
+  test.each([
+    ['Saving…', AUTOSAVE_DELAY_MS - 1],
+    ['Saved', AUTOSAVE_DELAY_MS],
+  ])('shows "%s" %d ms after a keystroke', async (expectedText, elapsedMs) => {
     await openEditor();
     await enterScriptText('Hello');
+    await advanceTime(elapsedMs);
 
-    expect(screen.getByText('Saving…')).toBeOnTheScreen();
-    expect(
-      await screen.findByText('Saved', {}, { timeout: 5000 }),
-    ).toBeOnTheScreen();
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
   test.each(['Prompter', 'Speak', 'Share'])('saves before %s', async name => {
     const { services, seededScripts } = await openEditor('Hello');
     await enterScriptText('Hello there');
-    await actAndFlush(() =>
-      fireEvent.press(screen.getByRole('button', { name })),
-    );
+    await pressButton(name);
 
     expect(await services.scripts.getScript(seededScripts[0].id)).toMatchObject(
       { body: 'Hello there' },
@@ -58,6 +57,12 @@ describe('autosave', () => {
 });
 
 describe('leaving with an empty body', () => {
+  async function clearScriptAndLeave() {
+    await openEditor('Hello');
+    await enterScriptText('');
+    await pressButton('Back');
+  }
+
   test('creates no script', async () => {
     await openEditor();
     await pressButton('Back');
@@ -66,28 +71,37 @@ describe('leaving with an empty body', () => {
     expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
   });
 
-  test('deletes a saved script, and Undo restores it', async () => {
-    await openEditor('Hello');
-    await enterScriptText('');
-    await pressButton('Back');
-    expect(screen.getByText('No scripts yet')).toBeOnTheScreen();
+  test('deletes a saved script', async () => {
+    await clearScriptAndLeave();
 
+    expect(screen.getByText('No scripts yet')).toBeOnTheScreen();
+  });
+
+  test('lets Undo restore the deleted script', async () => {
+    await clearScriptAndLeave();
     await pressButton('Undo');
+
     expect(getCard('Hello')).toBeOnTheScreen();
   });
 });
 
 describe('when writes fail', () => {
-  test('reports the failure and saves on the next change', async () => {
-    const { adapters } = await editWithFailingWrites();
-    await screen.findByText('Not saved', {}, { timeout: 5000 });
-    expect(screen.getByText(/Your text is still here/)).toBeOnTheScreen();
+  test('reports the failure', async () => {
+    await editWithFailingWrites();
+    await advanceTime(AUTOSAVE_DELAY_MS);
 
+    expect(screen.getByText('Not saved')).toBeOnTheScreen();
+    expect(screen.getByText(/Your text is still here/)).toBeOnTheScreen();
+  });
+
+  test('saves on the next change', async () => {
+    const { adapters } = await editWithFailingWrites();
+    await advanceTime(AUTOSAVE_DELAY_MS);
     adapters.database.failWrites = false;
     await enterScriptText('Hello there!');
-    expect(
-      await screen.findByText('Saved', {}, { timeout: 5000 }),
-    ).toBeOnTheScreen();
+    await advanceTime(AUTOSAVE_DELAY_MS);
+
+    expect(screen.getByText('Saved')).toBeOnTheScreen();
   });
 
   test('stays in the editor when the question on leaving is dismissed', async () => {
@@ -106,14 +120,20 @@ describe('when writes fail', () => {
     expect(screen.getByText('Your changes aren’t saved')).toBeOnTheScreen();
   });
 
+  test('says when Try again fails too', async () => {
+    await editWithFailingWrites();
+    await pressButton('Back');
+    await pressButton('Try again');
+
+    expect(screen.getByText(/Still can’t save/)).toBeOnTheScreen();
+  });
+
   test('leaves once Try again succeeds', async () => {
     const { adapters } = await editWithFailingWrites();
     await pressButton('Back');
-    await pressButton('Try again');
-    expect(screen.getByText(/Still can’t save/)).toBeOnTheScreen();
-
     adapters.database.failWrites = false;
     await pressButton('Try again');
+
     expect(screen.queryByLabelText('Script text')).toBeNull();
     expect(getCard('Hello there')).toBeOnTheScreen();
   });

@@ -1,14 +1,10 @@
-import {
-  fireEvent,
-  screen,
-  userEvent,
-  waitFor,
-} from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { SEARCH_PAGE_SIZE } from '../../src/services/search/SearchSession';
 import { createFakeAdapters } from '../../test/createFakeAdapters';
 import { getCard, getCardTitles } from '../../test/libraryQueries';
 import {
   actAndFlush,
+  enterText,
   pressButton,
   renderApp,
   restartApp,
@@ -17,12 +13,6 @@ import {
 async function selectSortOrder(name) {
   await userEvent.press(screen.getByRole('radio', { name }));
   await actAndFlush();
-}
-
-function enterText(label, text) {
-  return actAndFlush(() =>
-    fireEvent.changeText(screen.getByLabelText(label), text),
-  );
 }
 
 describe('the list', () => {
@@ -52,8 +42,14 @@ describe('the list', () => {
     await renderApp({ bodies: ['Welcome everyone\nToday we launch.'] });
 
     expect(getCard('Welcome everyone')).toHaveTextContent(
-      /^\W*Welcome everyone\W*Today we launch\W+5 words · 0:02 · Today \d+:\d\d$/,
+      /^\W*Welcome everyone\W*Today we launch\W+5 words · 0:02 · Today 9:12$/,
     );
+  });
+
+  test('a card rounds the reading time of one word up to a second', async () => {
+    await renderApp({ bodies: ['Hello'] });
+
+    expect(getCard('Hello')).toHaveTextContent(/1 word · 0:01/);
   });
 
   test('an edited script is first and current on return', async () => {

@@ -1,15 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Modal } from 'react-native';
-import { actAndFlush, pressButton, renderApp } from '../../test/renderApp';
-
-/** Both presses land before React renders the first one's result. */
-function doublePressButton(name: string) {
-  const button = screen.getByRole('button', { name });
-  return actAndFlush(() => {
-    fireEvent.press(button);
-    fireEvent.press(button);
-  });
-}
+import {
+  actAndFlush,
+  doublePressButton,
+  pressButton,
+  renderApp,
+} from '../../test/renderApp';
 
 /** Android sends Back to the most recently shown dialog window. */
 function pressBackOnTopSheet() {

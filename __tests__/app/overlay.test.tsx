@@ -1,8 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { PROMPTER_RANGES } from '../../src/constants/preferences';
+import { enterScriptText } from '../../test/editorDriver';
 import { generateProse } from '../../test/generateProse';
 import {
   actAndFlush,
+  doublePressButton,
   pressButton,
   renderApp,
   restartApp,
@@ -36,7 +38,7 @@ async function reopenAfterRestart(adapters) {
 }
 
 async function saveBody(services, body) {
-  fireEvent.changeText(screen.getByLabelText('Script text'), body);
+  await enterScriptText(body);
   await actAndFlush(() => services.drafts.flushDrafts());
 }
 
@@ -54,10 +56,7 @@ describe('starting', () => {
 
   test('text typed just before the tap is in the window', async () => {
     const { host } = await renderEditor();
-    fireEvent.changeText(
-      screen.getByLabelText('Script text'),
-      'Last keystroke',
-    );
+    await enterScriptText('Last keystroke');
 
     await pressButton('Prompter');
 
@@ -74,11 +73,8 @@ describe('starting', () => {
 
   test('a double tap starts one window', async () => {
     const { host } = await renderEditor();
-    const button = screen.getByRole('button', { name: 'Prompter' });
 
-    fireEvent.press(button);
-    fireEvent.press(button);
-    await actAndFlush();
+    await doublePressButton('Prompter');
 
     expect(host.calls).toEqual(['startOverlay']);
   });

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import type { FakeAdapters } from '../../test/createFakeAdapters';
-import { actAndFlush, pressButton, renderApp } from '../../test/renderApp';
+import { openEditor } from '../../test/editorDriver';
+import { actAndFlush, pressButton } from '../../test/renderApp';
 
 async function renderEditor({ isOverlayGranted }) {
-  const app = await renderApp({ bodies: ['Welcome everyone'] });
+  const app = await openEditor('Welcome everyone');
   app.adapters.overlayHost.isPermissionGranted = isOverlayGranted;
-  await pressButton(/^Welcome everyone/);
   return app;
 }
 

@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Modal } from 'react-native';
+import { enterScriptText, openEditor } from '../../test/editorDriver';
 import { pressButton, renderApp, restartApp } from '../../test/renderApp';
 
 describe('a database that fails to open', () => {
@@ -60,9 +61,8 @@ describe('a database from a newer version', () => {
 
 describe('a render error', () => {
   async function failWhileEditing() {
-    await renderApp();
-    await pressButton('New script');
-    fireEvent.changeText(screen.getByLabelText('Script text'), 'Not yet saved');
+    await openEditor();
+    await enterScriptText('Not yet saved');
     // React logs the error that the boundary catches.
     jest.mocked(console.error).mockImplementation();
     jest.spyOn(Modal.prototype, 'render').mockImplementation(() => {

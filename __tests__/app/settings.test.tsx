@@ -1,8 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { useFrameCallback } from 'react-native-reanimated';
 import { darkPalette } from '../../src/theme';
 import {
   actAndFlush,
+  advanceTime,
   pressButton,
   renderApp,
   restartApp,
@@ -36,10 +37,6 @@ async function renderSettingsWithOverlay() {
 function pressControl(role, name) {
   return actAndFlush(() => fireEvent.press(screen.getByRole(role, { name })));
 }
-
-afterEach(() => {
-  jest.useRealTimers();
-});
 
 test.each([
   ['button', 'Increase text size', { fontSize: 30 }],
@@ -92,15 +89,12 @@ test('a stepper button is disabled at its limit', async () => {
 test('holding a stepper button repeats until release', async () => {
   await renderSettings();
   const button = screen.getByRole('button', { name: 'Increase text size' });
-  jest.useFakeTimers({
-    doNotFake: ['setTimeout', 'clearTimeout', 'requestAnimationFrame'],
-  });
 
   fireEvent(button, 'longPress');
-  act(() => jest.advanceTimersByTime(100));
-  act(() => jest.advanceTimersByTime(100));
+  await advanceTime(100);
+  await advanceTime(100);
   fireEvent(button, 'pressOut');
-  act(() => jest.advanceTimersByTime(1000));
+  await advanceTime(1000);
 
   expect(screen.getByLabelText('Text size 34')).toBeOnTheScreen();
 });
