@@ -1,5 +1,8 @@
 import type { Locator, Page } from '@playwright/test';
 
+/** `pauseAt` accepts only a time that is still in the future when the page receives it. */
+const CLOCK_PAUSE_OFFSET_MS = 60_000;
+
 /** User actions on the browser preview. */
 export class PreviewPage {
   constructor(readonly page: Page) {}
@@ -19,23 +22,40 @@ export class PreviewPage {
     }
   }
 
-  async longPressButton(name: string | RegExp) {
-    await this.getButton(name).click({ delay: 900 });
+  /** Holds the card until its sheet opens. */
+  async longPressCard(title: string | RegExp) {
+    await this.getButton(title).hover();
+    await this.page.mouse.down();
+    await this.getButton('Duplicate').waitFor();
+    await this.page.mouse.up();
   }
 
   async fillField(label: string, text: string) {
     await this.page.getByLabel(label, { exact: true }).fill(text);
   }
 
-  async dragElement(element: Locator, deltaX: number, deltaY: number) {
+  async launchAndWriteScript(body: string, scenario: string | null = null) {
+    await this.launchApp(scenario);
+    await this.tapButtons('New script');
+    await this.fillField('Script text', body);
+  }
+
+  /** Stops the page's timers and animations. */
+  async pauseClock() {
+    await this.page.clock.pauseAt(Date.now() + CLOCK_PAUSE_OFFSET_MS);
+  }
+
+  /** Waits until `element` is at rest and uncovered, and returns the pointer's position on it. */
+  async hoverCenter(element: Locator) {
     await element.hover();
     const { x, y, width, height } = (await element.boundingBox())!;
+    return { x: x + width / 2, y: y + height / 2 };
+  }
+
+  async dragElement(element: Locator, deltaX: number, deltaY: number) {
+    const { x, y } = await this.hoverCenter(element);
     await this.page.mouse.down();
-    await this.page.mouse.move(
-      x + width / 2 + deltaX,
-      y + height / 2 + deltaY,
-      { steps: 8 },
-    );
+    await this.page.mouse.move(x + deltaX, y + deltaY, { steps: 8 });
     await this.page.mouse.up();
   }
 

@@ -2,14 +2,12 @@ import { expect } from '@playwright/test';
 import { test } from './fixtures';
 import type { PreviewPage } from './PreviewPage';
 
-// Each word fills a line, so the sentence is several times as tall as its card.
-const LONG_WORD = 'Pneumonoultramicroscopicsilico ';
-const LONG_SENTENCE = `${LONG_WORD.repeat(8)}${'late '.repeat(30)}${LONG_WORD.repeat(8)}`;
+// Each long word takes two lines, so the fifth word starts below the card's four lines.
+const LONG_WORDS = 'Pneumonoultramicroscopicsilicovolcanoconiosis '.repeat(4);
+const LONG_SENTENCE = `${LONG_WORDS}fifth ${LONG_WORDS}`;
 
 async function speakNewScript(app: PreviewPage, body: string) {
-  await app.launchApp();
-  await app.tapButtons('New script');
-  await app.fillField('Script text', body);
+  await app.launchAndWriteScript(body, 'speech-stalled');
   await app.tapButtons('Speak');
 }
 
@@ -19,9 +17,11 @@ test('a long sentence scrolls to keep the spoken word visible', async ({
 }) => {
   await speakNewScript(app, LONG_SENTENCE);
 
-  const lateWord = page.getByTestId('spoken-word').filter({ hasText: 'late' });
+  const spokenWord = page
+    .getByTestId('spoken-word')
+    .filter({ hasText: 'fifth' });
 
-  await expect(lateWord).toBeInViewport({ ratio: 1 });
+  await expect(spokenWord).toBeInViewport({ ratio: 1 });
 });
 
 test('the sheet keeps its height from a long sentence to a short one', async ({
@@ -49,4 +49,14 @@ test('dragging the progress bar seeks to the sentence under the finger', async (
   await app.dragElement(page.getByRole('slider', { name: 'Position' }), 60, 0);
 
   await expect(page.getByText('Sentence 4 of 5')).toBeVisible();
+});
+
+test('Install adds the voice of the chosen language', async ({ app, page }) => {
+  await speakNewScript(app, LONG_SENTENCE);
+  await app.tapButtons(/^Language/);
+  await page.getByRole('radio', { name: 'German' }).click();
+
+  await app.tapButtons('Install');
+
+  await expect(page.getByText('No voice installed for German')).toBeHidden();
 });

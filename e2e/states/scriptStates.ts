@@ -21,13 +21,13 @@ export const libraryStates: ScreenState[] = [
   },
   {
     name: 'library-menu',
-    runSteps: app => app.longPressButton(LONG_TITLE_SCRIPT),
+    runSteps: app => app.longPressCard(LONG_TITLE_SCRIPT),
     expectedText: 'Duplicate',
   },
   {
     name: 'library-delete',
     async runSteps(app) {
-      await app.longPressButton('Board update');
+      await app.longPressCard('Board update');
       await app.tapButtons('Delete');
     },
     expectedText: 'will be removed',

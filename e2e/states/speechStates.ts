@@ -8,22 +8,23 @@ import {
 
 const SPEAK = [ENGLISH_SCRIPT, 'Speak'];
 
+function definePlayingState(name: string, scriptTitle: string): ScreenState {
+  return {
+    name,
+    scenario: 'speech-stalled',
+    taps: [scriptTitle, 'Speak'],
+    expectedText: 'Sentence 2 of',
+  };
+}
+
 export const speechStates: ScreenState[] = [
-  { name: 'speak-playing', taps: SPEAK, expectedText: 'Sentence 2 of' },
+  definePlayingState('speak-playing', ENGLISH_SCRIPT),
+  definePlayingState('speak-arabic', ARABIC_SCRIPT),
+  definePlayingState('speak-chinese', CHINESE_SCRIPT),
   {
     name: 'speak-paused',
     taps: [...SPEAK, 'Pause'],
     expectedText: /Sentence \d/,
-  },
-  {
-    name: 'speak-arabic',
-    taps: [ARABIC_SCRIPT, 'Speak'],
-    expectedText: 'Sentence 2 of',
-  },
-  {
-    name: 'speak-chinese',
-    taps: [CHINESE_SCRIPT, 'Speak'],
-    expectedText: 'Sentence 2 of',
   },
   {
     name: 'speak-finished',
