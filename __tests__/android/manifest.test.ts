@@ -98,3 +98,11 @@ test('cloud backup is off', () => {
 test('the interface stays left-to-right in every locale', () => {
   expect(application.getAttribute('android:supportsRtl')).toBe('false');
 });
+
+test('a font scale change recreates the Activity, so the editor cannot revert to old text', () => {
+  const [activity] = findElements(application, 'activity');
+
+  expect(activity.getAttribute('android:configChanges')).not.toContain(
+    'fontScale',
+  );
+});
