@@ -17,7 +17,7 @@ import LibraryScreen from '../screens/LibraryScreen';
 import LicensesScreen from '../screens/LicensesScreen';
 import OverlayPermissionScreen from '../screens/OverlayPermissionScreen';
 import SettingsScreen from '../screens/SettingsScreen';
-import { useTheme } from '../theme';
+import { useAppTheme } from '../theme';
 import FocusObserver from './FocusObserver';
 
 type AppRoutes = {
@@ -56,7 +56,7 @@ function closeScreen(navigation: Navigation): void {
 
 export default function AppNavigator() {
   const services = useServices();
-  const { colors, isDark } = useTheme();
+  const { colors, isDark } = useAppTheme();
 
   const openPrompter = async (navigation: Navigation, scriptId: string) => {
     Keyboard.dismiss();

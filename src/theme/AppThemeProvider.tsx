@@ -18,7 +18,7 @@ const DARK_THEME: Theme = { isDark: true, colors: darkPalette };
 
 const AppThemeContext = createContext(LIGHT_THEME);
 
-export function useTheme(): Theme {
+export function useAppTheme(): Theme {
   return useContext(AppThemeContext);
 }
 

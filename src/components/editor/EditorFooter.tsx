@@ -1,7 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { sizes, spacing } from '../../constants/layout';
 import type { DraftState } from '../../services/draftState';
-import { useTheme } from '../../theme';
+import { useAppTheme } from '../../theme';
 import { formatCount } from '../../utils/formatting';
 import type { TextStatistics } from '../../utils/scriptText';
 import { AppText } from '../ui';
@@ -27,7 +27,7 @@ function formatStatistics(
 }
 
 export default function EditorFooter({ state, onSelectAction }: Props) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width / fontScale < MIN_WIDTH_FOR_ONE_STATUS_LINE;
   const isSingleRow = width / fontScale >= sizes.maxContentWidth;

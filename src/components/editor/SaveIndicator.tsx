@@ -4,7 +4,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/layout';
 import type { SaveStatus } from '../../services/draftState';
-import { type ColorToken, useTheme } from '../../theme';
+import { type ColorToken, useAppTheme } from '../../theme';
 import { AppText } from '../ui';
 
 interface Props {
@@ -28,7 +28,7 @@ const APPEARANCES: Record<SaveStatus, Appearance> = {
 };
 
 export default function SaveIndicator({ status }: Props) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { label, color, icon: Icon } = APPEARANCES[status];
   return (
     <View style={styles.indicator}>

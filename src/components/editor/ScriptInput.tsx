@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, TextInput, useWindowDimensions } from 'react-native';
 import { spacing } from '../../constants/layout';
 import { useInputDefaultValue } from '../../hooks/useInputDefaultValue';
-import { typography, useTheme } from '../../theme';
+import { typography, useAppTheme } from '../../theme';
 import type { TextDirection } from '../../types/text';
 
 interface Props {
@@ -22,7 +22,7 @@ export default function ScriptInput({
   onChangeText,
   onFocusChange,
 }: Props) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { fontScale } = useWindowDimensions();
 
   // Once its frame has changed, Android measures the input from `defaultValue`, not from the

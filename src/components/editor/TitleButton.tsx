@@ -1,7 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../constants/layout';
-import { useTheme } from '../../theme';
+import { useAppTheme } from '../../theme';
 import { DirectionalText, PressableScale } from '../ui';
 
 interface Props {
@@ -10,7 +10,7 @@ interface Props {
 }
 
 export default function TitleButton({ title, onPress }: Props) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   return (
     <PressableScale
       accessibilityLabel={`Rename ${title}`}

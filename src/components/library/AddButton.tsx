@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet } from 'react-native';
 import { radii, sizes } from '../../constants/layout';
-import { useTheme } from '../../theme';
+import { useAppTheme } from '../../theme';
 import { PressableScale } from '../ui';
 
 interface Props {
@@ -9,7 +9,7 @@ interface Props {
 }
 
 export default function AddButton({ onPress }: Props) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   return (
     <PressableScale
       accessibilityLabel="New script"

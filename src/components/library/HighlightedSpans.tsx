@@ -1,6 +1,6 @@
 import { Fragment } from 'react';
 import { StyleSheet, Text } from 'react-native';
-import { fonts, useTheme } from '../../theme';
+import { fonts, useAppTheme } from '../../theme';
 import type { HighlightedText } from '../../types/library';
 
 /** The content of an `AppText`, with search matches marked. */
@@ -8,7 +8,7 @@ export default function HighlightedSpans({
   text,
   highlights,
 }: HighlightedText) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const highlightStyle = [
     styles.highlight,
     {

@@ -1,7 +1,7 @@
 import PictureInPicture2 from 'lucide-react-native/icons/picture-in-picture-2';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { radii, sizes } from '../../constants/layout';
-import { useTheme } from '../../theme';
+import { useAppTheme } from '../../theme';
 import { AppText, PressableScale } from '../ui';
 
 interface Props {
@@ -27,7 +27,7 @@ export default function PrompterButton({
   isResumable,
   onPress,
 }: Props) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const width = usePrompterButtonWidth(isResumable);
   const verb = isResumable ? 'Continue' : 'Open';
   return (

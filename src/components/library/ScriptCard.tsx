@@ -5,7 +5,7 @@ import {
   View,
 } from 'react-native';
 import { radii, spacing } from '../../constants/layout';
-import { useTheme } from '../../theme';
+import { useAppTheme } from '../../theme';
 import type { LibraryItem } from '../../types/library';
 import { formatCount } from '../../utils/formatting';
 import { formatUpdatedDate } from '../../utils/formatUpdatedDate';
@@ -38,7 +38,7 @@ function formatDetails(script: LibraryItem): string {
 }
 
 export default function ScriptCard({ script, isResumable, onCommand }: Props) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { fontScale } = useWindowDimensions();
   const buttonWidth = usePrompterButtonWidth(isResumable);
   const { customTitle, excerpt, textDirection } = script;

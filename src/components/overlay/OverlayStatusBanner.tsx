@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { radii, sizes, spacing } from '../../constants/layout';
 import { useServices } from '../../hooks/useServices';
 import { useStore } from '../../hooks/useStore';
-import { useTheme } from '../../theme';
+import { useAppTheme } from '../../theme';
 import { getDisplayTitle } from '../../utils/scriptText';
 import { Button, EntranceView, StatusText } from '../ui';
 
@@ -11,7 +11,7 @@ import { Button, EntranceView, StatusText } from '../ui';
 export default function OverlayStatusBanner() {
   const { overlay } = useServices();
   const { isOpen, script } = useStore(overlay);
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
 
   if (!isOpen || !script) {
     return null;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../constants/layout';
-import { useTheme } from '../../theme';
+import { useAppTheme } from '../../theme';
 import { AppText } from '../ui';
 
 interface Props {
@@ -10,7 +10,7 @@ interface Props {
 }
 
 export default function PermissionStep({ stepNumber, children }: Props) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   return (
     <View accessible style={styles.row}>
       <View

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { radii, spacing } from '../../constants/layout';
-import { brandColors, darkPalette, useTheme } from '../../theme';
+import { brandColors, darkPalette, useAppTheme } from '../../theme';
 import type { ThemeMode } from '../../types/preferences';
 
 interface Props {
@@ -13,7 +13,7 @@ const FULL_AREA = 'M0 0H100V100H0z';
 const RIGHT_HALF = 'M62 0H100V100H42z';
 
 export default function ThemeThumbnail({ themeMode, isSelected }: Props) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const borderColor = isSelected ? colors.primary : colors.outlineVariant;
   return (
     <View style={[styles.thumbnail, { borderColor }]}>

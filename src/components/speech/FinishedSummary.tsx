@@ -1,11 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, View } from 'react-native';
 import { radii, sizes, spacing } from '../../constants/layout';
-import { useTheme } from '../../theme';
+import { useAppTheme } from '../../theme';
 import { AppText, EntranceView } from '../ui';
 
 export default function FinishedSummary() {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   return (
     <EntranceView style={styles.summary}>
       <View

@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { radii, spacing } from '../../constants/layout';
-import { useTheme } from '../../theme';
+import { useAppTheme } from '../../theme';
 import { AppText, PressableScale } from '../ui';
 
 interface Props {
@@ -25,7 +25,7 @@ export default function PickerField({
   disabled,
   onPress,
 }: Props) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { fontScale } = useWindowDimensions();
   return (
     <PressableScale

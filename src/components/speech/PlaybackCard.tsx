@@ -5,7 +5,7 @@ import { useServices } from '../../hooks/useServices';
 import { useSpeakPanelLayout } from '../../hooks/useSpeakPanelLayout';
 import { useStore } from '../../hooks/useStore';
 import type { SpeechScript } from '../../speech/SpeechScript';
-import { useTheme } from '../../theme';
+import { useAppTheme } from '../../theme';
 import { formatCount } from '../../utils/formatting';
 import { AppText } from '../ui';
 import FinishedSummary from './FinishedSummary';
@@ -25,7 +25,7 @@ function formatPosition(chunkIndex: number, chunkCount: number): string {
 
 /** The current sentence, the seek bar and the time, at a height that no sentence changes. */
 export default function PlaybackCard({ script }: Props) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { isLargeFont, lineCount } = useSpeakPanelLayout();
   const { status, chunkIndex } = useStore(useServices().speechPlayer);
   const [previewIndex, setPreviewIndex] = useState<number | null>(null);

@@ -2,7 +2,7 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useServices } from '../../hooks/useServices';
 import { useStore } from '../../hooks/useStore';
-import { useTheme } from '../../theme';
+import { useAppTheme } from '../../theme';
 import { getTextDirection } from '../../utils/writingSystem';
 import { AppText, DirectionalText } from '../ui';
 
@@ -16,7 +16,7 @@ interface Props {
 
 /** A sentence with the spoken word highlighted, scrolled so that the word stays visible. */
 export default function SpokenSentence({ text, isCurrent, lineCount }: Props) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const spokenRange = useStore(useServices().speechPlayer.spokenWord);
   const range = isCurrent ? spokenRange : null;
   const scrollView = useRef<ScrollView>(null);

@@ -2,7 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet } from 'react-native';
 import { radii, sizes, spacing } from '../../constants/layout';
-import { useTheme } from '../../theme';
+import { useAppTheme } from '../../theme';
 import { EntranceView, IconButton, StatusText } from '../ui';
 
 interface Props {
@@ -11,7 +11,7 @@ interface Props {
 }
 
 export default function WavExportResult({ fileName, onDismiss }: Props) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   return (
     <EntranceView
       style={[styles.row, { backgroundColor: colors.primaryContainer }]}

@@ -2,7 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../constants/layout';
-import { useTheme } from '../../theme';
+import { useAppTheme } from '../../theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
 
@@ -20,7 +20,7 @@ export default function AppBar({
   hasDivider = false,
   children,
 }: Props) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   return (
     <View
       style={[

@@ -1,5 +1,5 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { type ColorToken, fonts, typography, useTheme } from '../../theme';
+import { type ColorToken, fonts, typography, useAppTheme } from '../../theme';
 
 interface Props extends TextProps {
   variant?: keyof typeof typography;
@@ -20,7 +20,7 @@ export default function AppText({
   children,
   ...textProps
 }: Props) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   return (
     <Text
       {...textProps}

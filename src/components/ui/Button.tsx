@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { radii, sizes, spacing } from '../../constants/layout';
-import { useTheme } from '../../theme';
+import { useAppTheme } from '../../theme';
 import AppText from './AppText';
 import { BUTTON_COLORS, type ButtonVariant } from './buttonColors';
 import PressableScale from './PressableScale';
@@ -28,7 +28,7 @@ export default function Button({
   disabled = false,
   style,
 }: Props) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { container, content } = BUTTON_COLORS[variant];
   return (
     <PressableScale

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { radii, sizes } from '../../constants/layout';
-import { type ColorToken, useTheme } from '../../theme';
+import { type ColorToken, useAppTheme } from '../../theme';
 import { BUTTON_COLORS, type ButtonVariant } from './buttonColors';
 import PressableScale from './PressableScale';
 
@@ -31,7 +31,7 @@ export default function IconButton({
   disabled = false,
   style,
 }: Props) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { container, content } = BUTTON_COLORS[variant];
   const color = colors[iconColor ?? content];
   return (

@@ -1,7 +1,7 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../constants/layout';
-import { useTheme } from '../../theme';
+import { useAppTheme } from '../../theme';
 import AppText from './AppText';
 
 interface Props {
@@ -11,7 +11,7 @@ interface Props {
 
 /** A card of rows with a divider between each pair. */
 export default function ListGroup({ title, children }: Props) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const rows = Children.toArray(children);
   return (
     <View style={styles.group}>

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, View } from 'react-native';
 import { radii, sizes, spacing } from '../../constants/layout';
-import { useTheme } from '../../theme';
+import { useAppTheme } from '../../theme';
 import AppText from './AppText';
 import PressableScale from './PressableScale';
 
@@ -25,7 +25,7 @@ export default function ListRow({
   isSelected,
   onPress,
 }: Props) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const content = (
     <>
       {Icon && (

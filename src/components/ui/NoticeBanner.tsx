@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { radii, sizes, spacing } from '../../constants/layout';
-import { useTheme } from '../../theme';
+import { useAppTheme } from '../../theme';
 import AppText from './AppText';
 import Button from './Button';
 
@@ -11,7 +11,7 @@ interface Props {
 }
 
 export default function NoticeBanner({ title, message, action }: Props) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   return (
     <View style={[styles.banner, { backgroundColor: colors.primaryContainer }]}>
       <View accessible aria-live="polite" style={styles.text}>

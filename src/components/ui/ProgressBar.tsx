@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { radii } from '../../constants/layout';
-import { useTheme } from '../../theme';
+import { useAppTheme } from '../../theme';
 
 interface Props {
   /** From 0 to 1. */
@@ -10,7 +10,7 @@ interface Props {
 }
 
 export default function ProgressBar({ fraction, accessibilityLabel }: Props) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const isLabelled = accessibilityLabel !== undefined;
   return (
     <View

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../constants/layout';
-import { brandColors, darkPalette, useTheme } from '../../theme';
+import { brandColors, darkPalette, useAppTheme } from '../../theme';
 import ReadingPointer from './ReadingPointer';
 
 interface Props {
@@ -17,7 +17,7 @@ const TEXT_LINES = [
 
 /** A prompter window floating over a phone. */
 export default function PrompterIllustration({ icon: Icon }: Props) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   return (
     <View aria-hidden style={styles.canvas}>
       <View style={[styles.phone, { backgroundColor: colors.surfaceVariant }]}>

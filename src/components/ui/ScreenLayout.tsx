@@ -4,7 +4,7 @@ import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from '../../constants/layout';
 import { useBottomInsetStyle } from '../../hooks/useBottomInsetStyle';
-import { type ColorToken, useTheme } from '../../theme';
+import { type ColorToken, useAppTheme } from '../../theme';
 import EntranceView from './EntranceView';
 import ToastHost from './ToastHost';
 
@@ -29,7 +29,7 @@ export default function ScreenLayout({
   background = 'background',
   children,
 }: Props) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const bottomInsetStyle = useBottomInsetStyle();
   const screenStyle = {

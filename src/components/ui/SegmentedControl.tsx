@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { radii, sizes } from '../../constants/layout';
-import { useTheme } from '../../theme';
+import { useAppTheme } from '../../theme';
 import AppText from './AppText';
 import PressableScale from './PressableScale';
 
@@ -17,7 +17,7 @@ export default function SegmentedControl<Value>({
   value,
   onChange,
 }: Props<Value>) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const selectedStyle = [
     styles.selectedSegment,
     { backgroundColor: colors.surfaceSelected },

@@ -17,7 +17,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { radii, sizes, spacing } from '../../constants/layout';
 import { useBottomInsetStyle } from '../../hooks/useBottomInsetStyle';
-import { useTheme } from '../../theme';
+import { useAppTheme } from '../../theme';
 import type { TextDirection } from '../../types/text';
 import DirectionalText from './DirectionalText';
 import ToastHost from './ToastHost';
@@ -50,7 +50,7 @@ export default function SheetSurface({
   isFullBleed = false,
   children,
 }: SheetProps) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const bottomInsetStyle = useBottomInsetStyle();
   const panelHeight = useSharedValue(useWindowDimensions().height);

@@ -7,7 +7,7 @@ import {
   useTapGesture,
 } from 'react-native-gesture-handler';
 import { radii, sizes } from '../../constants/layout';
-import { useTheme } from '../../theme';
+import { useAppTheme } from '../../theme';
 import type { SettingRange } from '../../types/overlay';
 import { snapToRange } from '../../utils/settingRange';
 import ProgressBar from './ProgressBar';
@@ -38,7 +38,7 @@ export default function SliderTrack({
   onCommit,
   thumbSize = 20,
 }: Props) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const [trackWidth, setTrackWidth] = useState(0);
   const span = range.max - range.min;
   const fraction = span > 0 ? (value - range.min) / span : 0;

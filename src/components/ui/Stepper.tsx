@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { radii, sizes } from '../../constants/layout';
-import { useTheme } from '../../theme';
+import { useAppTheme } from '../../theme';
 import type { SettingRange } from '../../types/overlay';
 import { snapToRange } from '../../utils/settingRange';
 import StepperButton from './StepperButton';
@@ -29,7 +29,7 @@ export default function Stepper({
   style,
   children,
 }: Props) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   return (
     <View
       style={[

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { sizes } from '../../constants/layout';
-import { useTheme } from '../../theme';
+import { useAppTheme } from '../../theme';
 import PressableScale from './PressableScale';
 
 interface Props {
@@ -24,7 +24,7 @@ export default function StepperButton({
   disabled,
   onStep,
 }: Props) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const [isRepeating, setIsRepeating] = useState(false);
   if (disabled && isRepeating) {
     setIsRepeating(false);

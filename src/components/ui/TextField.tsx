@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import type { Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { radii, sizes, spacing } from '../../constants/layout';
-import { fonts, typography, useTheme } from '../../theme';
+import { fonts, typography, useAppTheme } from '../../theme';
 import IconButton from './IconButton';
 
 interface Props extends Omit<TextInputProps, 'style'> {
@@ -23,7 +23,7 @@ export default function TextField({
   icon: Icon,
   ...inputProps
 }: Props) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   return (
     <View style={[styles.field, { backgroundColor: colors.surfaceVariant }]}>
       {Icon && <Icon size={sizes.smallIcon} color={colors.onSurfaceVariant} />}

@@ -3,7 +3,7 @@ import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { radii, sizes, spacing } from '../../constants/layout';
 import { useHasBeenInForeground } from '../../hooks/useHasBeenInForeground';
 import type { ToastMessage } from '../../services/ToastStore';
-import { useTheme } from '../../theme';
+import { useAppTheme } from '../../theme';
 import AppText from './AppText';
 import EntranceView from './EntranceView';
 import PressableScale from './PressableScale';
@@ -17,7 +17,7 @@ const TIMEOUT_MS = 4500;
 const TIMEOUT_WITH_ACTION_MS = 10_000;
 
 export default function Toast({ message: { text, action }, onDismiss }: Props) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const hasBeenInForeground = useHasBeenInForeground();
 
   useEffect(() => {

@@ -1,14 +1,14 @@
 import { useCallback } from 'react';
 import { useServices } from '../../hooks/useServices';
 import { useStore } from '../../hooks/useStore';
-import { AppThemeProvider, useTheme } from '../../theme';
+import { AppThemeProvider, useAppTheme } from '../../theme';
 import Toast from './Toast';
 import { useIsTopToastHost } from './ToastHostProvider';
 
 /** A sheet is a separate Android window, so each screen and sheet has a host for the one toast. */
 export default function ToastHost() {
   const { toasts } = useServices();
-  const { isDark } = useTheme();
+  const { isDark } = useAppTheme();
   const message = useStore(toasts);
   const isTopHost = useIsTopToastHost();
   const dismissToast = useCallback(() => toasts.dismissToast(), [toasts]);

@@ -4,7 +4,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { radii, sizes, spacing } from '../../constants/layout';
-import { useTheme } from '../../theme';
+import { useAppTheme } from '../../theme';
 import PressableScale from './PressableScale';
 
 interface Props {
@@ -20,7 +20,7 @@ export default function ToggleSwitch({
   value,
   onChange,
 }: Props) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const trackColor = value ? colors.primary : colors.surfaceVariant;
   const thumbColor = value ? colors.onPrimary : colors.onSurfaceVariant;
   const slideStyle = useAnimatedStyle(() => ({
