@@ -51,8 +51,9 @@ export const overlayStates: ScreenState[] = [
     await app.page.waitForTimeout(1400);
   }),
   defineOverlayState('overlay-rotated', app =>
-    app.tapButtons('Rotate', 'Mirror'),
+    app.tapButtons('Rotate', 'Adjust'),
   ),
+  defineOverlayState('overlay-mirrored', app => app.tapButtons('Mirror')),
   defineOverlayState('overlay-compact', resizeToMinimum),
   defineOverlayState('overlay-compact-adjust', async app => {
     await resizeToMinimum(app);

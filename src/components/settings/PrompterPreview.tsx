@@ -23,6 +23,8 @@ interface Props {
 const PREVIEW_TEXT =
   'This is how your script will scroll. Read it out loud, then change the size and speed until it feels like talking.';
 const PREVIEW_HEIGHT = 132;
+/** A rotated line runs along the height, which is half that of the real window's text area. */
+const ROTATED_TEXT_SCALE = 0.5;
 /** Enough copies to fill the preview at the smallest text size, and to loop without a seam. */
 const TEXT_COPY_COUNT = 8;
 const LOOPED_TEXT = Array(TEXT_COPY_COUNT).fill(PREVIEW_TEXT).join('\n');
@@ -34,8 +36,9 @@ function getBackgroundColor(opacity: number): string {
 }
 
 export default function PrompterPreview({ settings, isVisible }: Props) {
-  const { fontSize, lineSpacing, mirrored, opacity, speed, textRotation } =
-    settings;
+  const { lineSpacing, mirrored, opacity, speed, textRotation } = settings;
+  const fontSize =
+    settings.fontSize * (textRotation === 0 ? 1 : ROTATED_TEXT_SCALE);
   const lineHeight = fontSize * lineSpacing;
   const readingLineTop = PREVIEW_HEIGHT >= 3 * lineHeight ? lineHeight : 0;
   const backgroundColor = getBackgroundColor(opacity);
