@@ -4,8 +4,7 @@ const hermesConfig = require('./scripts/eslint/hermesRestrictions');
 
 module.exports = [
   { ignores: ['android/', 'build/', 'coverage/', 'test-results/'] },
-  // The project has no Flow code, and the preset's Flow plugin does not run on ESLint 9.
-  ...reactNativeConfig.filter(config => !config.plugins?.['ft-flow']),
+  ...reactNativeConfig,
   {
     rules: {
       'no-empty': 'error',
