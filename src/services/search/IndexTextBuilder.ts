@@ -1,11 +1,13 @@
+import { findCompounds } from './compounds';
 import { normalizeSearchText, removeApostrophes } from './normalizeSearchText';
 import { findStems } from './stems';
 
-/** Returns the tokens of `text`, followed by their stems so that no stem interrupts a phrase. */
+/** Returns the tokens of `text`, then their other forms, which must not interrupt a phrase. */
 export function buildIndexText(text: string): string {
   const normalizedText = normalizeSearchText(text);
   const stems = findStems(normalizedText);
-  return `${removeApostrophes(normalizedText)} ${stems.join(' ')}`;
+  const compounds = findCompounds(normalizedText).map(({ token }) => token);
+  return [removeApostrophes(normalizedText), ...stems, ...compounds].join(' ');
 }
 
 /** Caches the lines of the last body, so that an autosave normalizes only the edited ones. */

@@ -1,12 +1,12 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import type { TextRange } from '../../types/text';
 import { memoizeFunction } from '../../utils/memoizeFunction';
+import { findCompounds } from './compounds';
 import {
   RUN_END_TOKEN,
   normalizeSearchText,
   removeApostrophes,
   splitWords,
-  tokenizeSearchText,
 } from './normalizeSearchText';
 import type { SearchTerm } from './searchQuery';
 import { findStems } from './stems';
@@ -19,11 +19,15 @@ function getTokenLength(token: string): number {
   return token === RUN_END_TOKEN ? 0 : token.length;
 }
 
-const countTokenCharacters = memoizeFunction(grapheme =>
-  tokenizeSearchText(grapheme).reduce(
+function countTokenCharacters(normalizedText: string): number {
+  return splitWords(removeApostrophes(normalizedText)).reduce(
     (sum, token) => sum + getTokenLength(token),
     0,
-  ),
+  );
+}
+
+const countGraphemeTokenCharacters = memoizeFunction(grapheme =>
+  countTokenCharacters(normalizeSearchText(grapheme)),
 );
 
 function matchesAt(term: SearchTerm, tokens: string[], index: number): boolean {
@@ -43,9 +47,11 @@ function matchesStem(term: SearchTerm, word: string): boolean {
   );
 }
 
-/** Returns the token offsets of each match, ordered by start. */
-function findTokenRanges(text: string, terms: SearchTerm[]): TextRange[] {
-  const words = splitWords(normalizeSearchText(text));
+function findWordRanges(
+  normalizedText: string,
+  terms: SearchTerm[],
+): TextRange[] {
+  const words = splitWords(normalizedText);
   const tokens = words.map(removeApostrophes);
   const offsets = [0];
   tokens.forEach((token, index) => {
@@ -63,13 +69,38 @@ function findTokenRanges(text: string, terms: SearchTerm[]): TextRange[] {
   return ranges;
 }
 
+function findCompoundRanges(
+  normalizedText: string,
+  terms: SearchTerm[],
+): TextRange[] {
+  return findCompounds(normalizedText)
+    .filter(({ token }) => terms.some(term => matchesAt(term, [token], 0)))
+    .map(({ token, startIndex }) => {
+      const offset = countTokenCharacters(normalizedText.slice(0, startIndex));
+      return { startIndex: offset, endIndex: offset + token.length };
+    });
+}
+
+/** Returns the token offsets of each match, ordered by start. */
+function findTokenRanges(text: string, terms: SearchTerm[]): TextRange[] {
+  const normalizedText = normalizeSearchText(text);
+  return [
+    ...findWordRanges(normalizedText, terms),
+    ...findCompoundRanges(normalizedText, terms),
+  ].sort((first, second) => first.startIndex - second.startIndex);
+}
+
 /** Returns, for each token offset, the range of the grapheme that produced that character. */
 function mapTokenOffsets(text: string): TextRange[] {
   const graphemeRanges: TextRange[] = [];
   let startIndex = 0;
   for (const grapheme of splitGraphemes(text)) {
     const range = { startIndex, endIndex: startIndex + grapheme.length };
-    for (let count = countTokenCharacters(grapheme); count > 0; count--) {
+    for (
+      let count = countGraphemeTokenCharacters(grapheme);
+      count > 0;
+      count--
+    ) {
       graphemeRanges.push(range);
     }
     startIndex = range.endIndex;

@@ -11,6 +11,9 @@ const NON_ASCII_RUN_PATTERN = /[\u0080-\uFFFF]+/g;
 /** Replaced before NFKD, which turns U+00B4 into a space and an accent. */
 const APOSTROPHE_PATTERN = /[`´ʻʼ‘’′]/g;
 
+/** The hyphen and the non-breaking hyphen of word processors. */
+const HYPHEN_PATTERN = /[\u2010\u2011]/g;
+
 /** In Persian, U+200C joins the parts of a word as an apostrophe does in French. */
 const PERSIAN_JOINER_PATTERN = /([\u0620-\u06D5])\u200C/g;
 
@@ -56,6 +59,7 @@ function foldNonAsciiRun(run: string): string {
 export function normalizeSearchText(text: string): string {
   return text
     .replace(APOSTROPHE_PATTERN, "'")
+    .replace(HYPHEN_PATTERN, '-')
     .replace(PERSIAN_JOINER_PATTERN, "$1'")
     .replace(HEBREW_ACRONYM_QUOTE_PATTERN, '$1')
     .normalize('NFKD')

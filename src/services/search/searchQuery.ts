@@ -4,7 +4,12 @@ import {
   WRITING_SYSTEM_PATTERNS,
   createRunPattern,
 } from '../../utils/unicodePatterns';
-import { RUN_END_TOKEN, tokenizeSearchText } from './normalizeSearchText';
+import { findCompounds } from './compounds';
+import {
+  RUN_END_TOKEN,
+  normalizeSearchText,
+  tokenizeSearchText,
+} from './normalizeSearchText';
 import { removeArticle } from './stems';
 
 /** In UTF-16 code units. The rest of a longer query is ignored. */
@@ -30,6 +35,16 @@ function tokenizeTerm(termText: string): string[] {
   return tokens.at(-1) === RUN_END_TOKEN ? tokens.slice(0, -1) : tokens;
 }
 
+/** Returns the phrases that a typed term matches, each as tokens joined by spaces. */
+function listSpellings(termText: string): string[] {
+  const tokens = tokenizeTerm(termText);
+  if (tokens.length === 1) {
+    return [tokens[0], removeArticle(tokens[0])];
+  }
+  const compounds = findCompounds(normalizeSearchText(termText));
+  return [tokens.join(' '), ...compounds.map(({ token }) => token)];
+}
+
 function createTerm(tokens: string[]): SearchTerm {
   // A longer kana token only adds a voicing mark, which makes another word: かき, かぎ.
   const lastToken = tokens[tokens.length - 1];
@@ -40,12 +55,7 @@ function createTerm(tokens: string[]): SearchTerm {
 export function parseSearchQuery(query: string): SearchTerm[] {
   const phrases = truncateText(query, MAX_QUERY_LENGTH)
     .split(TERM_SEPARATOR_PATTERN)
-    .map(tokenizeTerm)
-    .flatMap(tokens =>
-      tokens.length === 1
-        ? [tokens[0], removeArticle(tokens[0])]
-        : [tokens.join(' ')],
-    )
+    .flatMap(listSpellings)
     .filter(phrase => phrase !== '');
   return [...new Set(phrases)]
     .sort((first, second) => second.length - first.length)
