@@ -1,25 +1,8 @@
 import type { OverlayHost } from '../types/overlay';
 import type { AppLifecycle } from '../types/system';
+import { waitForForeground } from '../utils/waitForForeground';
 
 const POLL_INTERVAL_MS = 250;
-
-function visitSettingsPage(
-  host: OverlayHost,
-  lifecycle: AppLifecycle,
-): Promise<void> {
-  return new Promise((resolve, reject) => {
-    const unsubscribe = lifecycle.subscribe(isForeground => {
-      if (isForeground) {
-        unsubscribe();
-        resolve();
-      }
-    });
-    host.openSettings().catch(error => {
-      unsubscribe();
-      reject(error);
-    });
-  });
-}
 
 /**
  * Opens the system permission page and resolves, once the user returns, to whether the
@@ -29,7 +12,7 @@ export async function requestOverlayPermission(
   host: OverlayHost,
   lifecycle: AppLifecycle,
 ): Promise<boolean> {
-  await visitSettingsPage(host, lifecycle);
+  await waitForForeground(lifecycle, () => host.openSettings());
   const deadline = Date.now() + host.permissionGrantDelayMs;
   while (!(await host.canDrawOverlays())) {
     if (Date.now() >= deadline) {

@@ -1,5 +1,6 @@
 import { type Permission, PermissionsAndroid, Platform } from 'react-native';
 import type { AppLifecycle, RuntimePermissions } from '../types/system';
+import { waitForForeground } from '../utils/waitForForeground';
 
 const SCOPED_STORAGE_API_LEVEL = 29;
 const NOTIFICATION_PERMISSION_API_LEVEL = 33;
@@ -12,18 +13,9 @@ async function requestPermission(
   permission: Permission,
   lifecycle: AppLifecycle,
 ): Promise<boolean> {
-  await new Promise<void>(resolve => {
-    const stopWaiting = () => {
-      unsubscribe();
-      resolve();
-    };
-    const unsubscribe = lifecycle.subscribe(isForeground => {
-      if (isForeground) {
-        stopWaiting();
-      }
-    });
-    PermissionsAndroid.request(permission).then(stopWaiting, stopWaiting);
-  });
+  await waitForForeground(lifecycle, stopWaiting =>
+    PermissionsAndroid.request(permission).then(stopWaiting, stopWaiting),
+  );
   return PermissionsAndroid.check(permission);
 }
 
