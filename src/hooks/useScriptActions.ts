@@ -49,9 +49,8 @@ export function useScriptActions(): ScriptActions {
 
       deleteScript: scriptId =>
         runAction('delete', async () => {
-          const script = await scripts.getScript(scriptId);
+          const script = await scripts.deleteScript(scriptId);
           if (script !== null) {
-            await scripts.deleteScript(scriptId);
             showUndoToast(script);
           }
         }),

@@ -103,10 +103,8 @@ export class DraftManager {
   private async deleteEmptiedScript(scriptId: string): Promise<void> {
     const { scripts, toasts } = this.dependencies;
     try {
-      // Read again, because the overlay may have changed the reading position.
-      const script = await scripts.getScript(scriptId);
+      const script = await scripts.deleteScript(scriptId);
       if (script !== null) {
-        await scripts.deleteScript(scriptId);
         toasts.showToast('Empty script deleted', {
           label: 'Undo',
           onPress: () => this.restoreScript(script),

@@ -132,10 +132,15 @@ export class ScriptRepository {
     });
   }
 
-  deleteScript(id: string): Promise<void> {
+  /** Resolves to the deleted script, for `restoreScript`, or to null when no script has `id`. */
+  deleteScript(id: string): Promise<Script | null> {
     return this.queue.enqueueTask(async () => {
-      await this.database.executeBatch(buildDeleteStatements(id));
-      this.events.emit({ type: 'deleted', scriptId: id });
+      const script = await this.readScript(id);
+      if (script !== null) {
+        await this.database.executeBatch(buildDeleteStatements(id));
+        this.events.emit({ type: 'deleted', scriptId: id });
+      }
+      return script;
     });
   }
 
