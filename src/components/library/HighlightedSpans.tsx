@@ -3,7 +3,7 @@ import { StyleSheet, Text } from 'react-native';
 import { fonts, useAppTheme } from '../../theme';
 import type { HighlightedText } from '../../types/library';
 
-/** The content of an `AppText`, with search matches marked. */
+/** The content of a `DirectionalText`, with search matches marked. */
 export default function HighlightedSpans({
   text,
   highlights,
