@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 import type { ScriptSummary } from '../types/library';
-import { isPartlyRead } from '../utils/isPartlyRead';
+import { isPartlyRead } from '../utils/scrollOffset';
 import { useServices } from './useServices';
 
 interface ScriptList {

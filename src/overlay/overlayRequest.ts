@@ -2,6 +2,7 @@ import { PROMPTER_RANGES } from '../constants/preferences';
 import type { OverlayRequest, OverlayScript } from '../types/overlay';
 import type { OverlaySettings } from '../types/preferences';
 import type { Script } from '../types/script';
+import { getSavedCharacterIndex } from '../utils/scrollOffset';
 import { hasWordSpacing } from '../utils/writingSystem';
 
 export function buildOverlayScript(script: Script): OverlayScript {
@@ -9,9 +10,7 @@ export function buildOverlayScript(script: Script): OverlayScript {
   return {
     scriptId: script.id,
     bodyRevision: script.bodyRevision,
-    characterIndex: wasReadToEnd
-      ? 0
-      : Math.round(script.lastScrollOffset * script.body.length),
+    characterIndex: wasReadToEnd ? 0 : getSavedCharacterIndex(script),
     body: script.body,
     wordCount: script.wordCount,
     hasWordSpacing: hasWordSpacing(script.body),

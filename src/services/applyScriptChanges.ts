@@ -7,15 +7,17 @@ import {
   deriveAutoTitle,
   replaceNullCharacters,
 } from '../utils/scriptText';
+import { getSavedCharacterIndex } from '../utils/scrollOffset';
 import { updateStatistics } from '../utils/updateStatistics';
 
 function remapScrollOffset(script: StoredScript, nextBody: string): number {
   if (script.lastScrollOffset === 0 || nextBody === '') {
     return 0;
   }
-  const { body, lastScrollOffset } = script;
-  const characterIndex = Math.round(lastScrollOffset * body.length);
-  return remapCharacterIndex(body, nextBody, characterIndex) / nextBody.length;
+  const characterIndex = getSavedCharacterIndex(script);
+  return (
+    remapCharacterIndex(script.body, nextBody, characterIndex) / nextBody.length
+  );
 }
 
 function applyBody(script: StoredScript, typedBody: string): StoredScript {

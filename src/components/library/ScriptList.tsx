@@ -8,7 +8,7 @@ import { StyleSheet } from 'react-native';
 import { sizes, spacing } from '../../constants/layout';
 import { usePreferences } from '../../hooks/usePreferences';
 import type { LibraryItem } from '../../types/library';
-import { isPartlyRead } from '../../utils/isPartlyRead';
+import { isPartlyRead } from '../../utils/scrollOffset';
 import { EntranceView } from '../ui';
 import ScriptCard from './ScriptCard';
 import type { ScriptCommandHandler } from './scriptCommands';
